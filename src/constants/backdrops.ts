@@ -1,0 +1,3 @@
+export const BACKDROPS = ['aurora', 'ember', 'tide', 'rose', 'forest'] as const;
+
+export type Backdrop = (typeof BACKDROPS)[number];

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Ports } from '@/ports';
+import { createSocketWall } from '@/services/socket-wall';
+
+import { phoneCryptography } from './cryptography';
+import { phoneDevice } from './device';
+import { phoneFiles } from './files';
+import { phoneLock } from './lock';
+import { phoneNotifications, showNotificationsInForeground } from './notifications';
+import { phoneSecrets } from './secrets';
+
+/** All but billing and push, which need adapters of their own: see docs/releasing.md. */
+export function createPhonePorts(apiUrl: string): Ports {
+	showNotificationsInForeground();
+	return {
+		apiUrl,
+		storage: AsyncStorage,
+		secrets: phoneSecrets,
+		cryptography: phoneCryptography,
+		liveWall: createSocketWall(apiUrl),
+		device: phoneDevice,
+		notifications: phoneNotifications,
+		files: phoneFiles,
+		lock: phoneLock,
+	};
+}

@@ -1,0 +1,103 @@
+import { anyOf } from '../notation';
+
+import type { PhraseList } from './types';
+
+// Without "sale", which before "con" is Spanish: "sale con su madre".
+const DEGREE = anyOf(`gros grosse{,s} pauvre{,s} pauv vieux vieille{,s} petit{,e,s,es} ptit{,e,s}
+	grand{,s} sacre{,e,s} vrai{,e,s,es} sombre{,s} jeune{,s} parfait{,s} maudit{,e,s,es} foutu{,e,s}`);
+const VERY = anyOf('trop tres vraiment tellement completement aussi assez plus moins tous bien si');
+const IS = anyOf('est suis etes sont sommes etais etait etaient etre sois soyez ete rend devient');
+const CROWD = anyOf('espece especes bande tas tete gueule race ramassis');
+const OWNER = anyOf('ma ta sa');
+const YOURSELF = anyOf('te vous se');
+
+// Words with an innocent sense that is never said of a person.
+const INSULT = anyOf(`tapette{,s} pedale{,s} pd{,s} gogol{,s} triso{,s} mongol{,s,e,ien,iens,ienne}
+	attarde{,s,e,es} trainee{,s} ordure{,s} enflure{,s} fumier{,s} pouffe{,s} fif{,s,i} raton{,s}
+	macaque{,s} boche{,s} chienne{,s} truie{,s} morue{,s} negro{,s}`);
+const PEOPLE =
+	anyOf(`arabe{,s} juif{,s} juive{,s} noir{,e,s,es} blanc{,s} gitan{,s,e} rom{,s} chinois
+	musulman{,s,e} homo{,s} feuj{,s} beur{,s,ette} race bride{,s}`);
+
+export const FR_PHRASES: PhraseList = {
+	insults: [
+		// Name-calling
+		`un|ce|quel|du|au|le|${DEGREE} [con]`,
+		`des|les|ces|quels|aux|de|sales|tous|${DEGREE} [cons]`,
+		`${CROWD} de sale? [con]`,
+		`${IS} pas|qu? ${VERY}? [con|cons]`,
+		`t|tu es pas? ${VERY}? [con]`,
+		`trop|vraiment|tellement|completement|aussi|air [con|cons]`,
+		`un|ce|quel|le|de sale [con]`,
+		`sale [con] .`,
+		`a la [con]`,
+		`[con] comme`,
+		`sale|sales|putain|putains de? [${INSULT}|${PEOPLE}]`,
+		`espece|especes|bande|ramassis|fils de|d ${DEGREE}? [${INSULT}]`,
+		`gros|grosse{,s}|maudit{,e,s,es} [tapette{,s}|pedale{,s}|pd{,s}|gogol{,s}|triso{,s}|mongol{,s}|fif{,s}|truie|morue|pouffe]`,
+		`es|est|etes|sont qu|que|tous|toutes|vraiment? un|une|des ${DEGREE}? [tapette{,s}|pedale{,s}|pd{,s}|gogol{,s}|trainee{,s}|fif{,s}|pouffe{,s}|enflure{,s}|fumier{,s}]`,
+		`es|etes qu|que|vraiment? un|une|des [chienne{,s}|ordure{,s}|attarde{,s,e}|triso{,s}|mongol{,s}]`,
+		`ce|ces|cette|les|des [pd|pds|gogol{,s}|fif{,s}|tapettes|negros|pouffe{,s}]`,
+		`ce|cette [negro|tapette|trainee|fumier]`,
+		`pas|dehors de|les [tapettes|pd|pds|fifs|ratons]`,
+		`[chienne] de vie`,
+		// The body
+		`${OWNER}|une|grosse{,s}|petite{,s}|des|la|de|vos|tes [bite|bites]`,
+		`leche{,r,z}|bouffe{,r,z}|montre|defonce{,r} moi|lui? la|${OWNER} [chatte]`,
+		`la [chatte] a|de ta mere|soeur`,
+		`[suce|sucez] moi`,
+		`va|allez [sucer]`,
+		`ta|vos grande{,s}|sale{,s}? [gueule|gueules|yeule]`,
+		`ferme{,r,nt,z} sa|leur|leurs|votre grande? [gueule|gueules|yeule]`,
+		`{cass,pet,defonc}{e,er,erai} la|sa|leur [gueule]`,
+		`fout|fous|foutent|foutez de ma|notre|sa|la [gueule]`,
+		`sale [gueule]`,
+		`faire|fait|fais|faites|font|fasse{,nt} bien? [baiser]`,
+		`va|allez|aille{,nt}|aller bien|tous? ${YOURSELF} faire [mettre|fourrer|empapaouter|enfiler]`,
+		`je|on|j te|vous|les [baise] .|tous|toutes|et`,
+		`[baise] ta|vos|sa mere{,s}|soeur|race`,
+		`mal [baisee|baisees|baise|baises]`,
+		`envie|veux|vais|veut|qu de|a? te|la|me? [baiser] .|avec`,
+		`[baise|baisent|baisait] avec`,
+		`m|t|s|nous|vous en [branle{,s,nt,z}|calice|torche]`,
+		`me|te|se [branle{,s,r,nt}]`,
+		`rien a [branler]`,
+		`je|on te|vous|leur|lui [pisse]`,
+		`taille{,r,z} moi|lui? une|des [pipe|pipes]`,
+		`[nik|nike] ta|sa|vos|tes mere{,s}|race|morts`,
+		// Oaths
+		`.|mais|oh|ah|et|quel|putain [bordel]`,
+		`[bordel] de merde|dieu|cul|vie`,
+		`est|quoi|fout|foutu|foutent le|ce [bordel]`,
+		`[putin] de merde|vie|journee|boulot`,
+		`[fous|foutez] moi|nous? le|la camp|paix`,
+		`[hostie|calice|ciboire|tabernacle|sacrament|calvaire|christ|crist] de|d cave{,s}|marde|con{,ne,s}|epais{,se}|niaiseu{x,se}|chien{,ne}|folle|moron{,s}|imbecile|colon|tabarnak|calisse|crisse|osti|job|char|boss|voisin{,e}|trou|gros`,
+		`${VERY}|alors|mais|. [tg] .|toi|sale|connard`,
+		`. [ntm] .|toi|sale|fdp`,
+	],
+	innocent: [
+		`pique|piques|pic [niqu{e,es,er,ent,ons,ez,ait,ais,aient,ant,era,eur,eurs}]`,
+		`[cul|culs] de sac{,s}|jatte|lampe|bouteille|poule|four|basse`,
+		`[cul] sec`,
+		`neige|gravier|sable|craie|pneu|frein|porte|plancher|parquet|genou|givre|qui|ca [crisse]`,
+		`[crisse] sous|des`,
+		`[criss] cross{,ed,es,ing}`,
+		`l|sainte|une [ostie] .|et|a|pour|consacree|sainte`,
+		`chien{,s,ne}|chiot|enfant{,s}|fils|fille|pain|ne|nee [batard{,s,e,es}]`,
+		`[batard] n entrera`,
+		`cap [negre]`,
+		`y a [retard]`,
+		`[retard|retards] de|d|mental|scolaire`,
+		`[trainee|trainees] de|blanche|lumineuse`,
+		`[tapette|tapettes] a mouche{,s}|souris`,
+		`[pedale|pedales|enflure|enflures] de|du|d|au|aux|a|des`,
+		`sale [negro]`,
+		`taux|dosage de [tg]`,
+		`ma|sa|mes|ses|la|les|anti [tg]`,
+		`[ntm] lung{,s}|infection|disease|pulmonaire`,
+		`[fdp] tendon`,
+		`[pede|pedes] a|ao|por|para deus|senhor|mim|nos|ele|ela`,
+		`[cull|culls|putte|puttee|puttees|peedee|callis|connee|cattin]`,
+		`. [chie|esti|estie|criss|conard] is|has|was|needs|esta|tiene|est|a`,
+	],
+};

@@ -34,6 +34,6 @@ export function attachSockets(httpServer: HttpServer): WallSockets {
 		emit: (name, ...values) => io.to(WALL_ROOM).emit(name, ...values),
 		// After `disconnect()` a client would stay away; after a closed transport it comes back.
 		reset: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
-		close: () => io.engine.close(),
+		close: () => void io.engine.close(),
 	};
 }

@@ -7,12 +7,11 @@ import { phoneCryptography } from './cryptography';
 import { phoneDevice } from './device';
 import { phoneFiles } from './files';
 import { phoneLock } from './lock';
-import { phoneNotifications, showNotificationsInForeground } from './notifications';
+import { createPhoneNotifications } from './notifications';
 import { phoneSecrets } from './secrets';
 
 /** All but billing and push, which need adapters of their own: see docs/releasing.md. */
 export function createPhonePorts(apiUrl: string): Ports {
-	showNotificationsInForeground();
 	return {
 		apiUrl,
 		storage: AsyncStorage,
@@ -20,7 +19,7 @@ export function createPhonePorts(apiUrl: string): Ports {
 		cryptography: phoneCryptography,
 		liveWall: createSocketWall(apiUrl),
 		device: phoneDevice,
-		notifications: phoneNotifications,
+		notifications: createPhoneNotifications(),
 		files: phoneFiles,
 		lock: phoneLock,
 	};

@@ -28,49 +28,59 @@ function toDated({ identifier, content }: System.NotificationRequest): DatedNoti
 	return [{ id: identifier, at, title: content.title ?? '', body: content.body ?? '' }];
 }
 
-/** Without a handler, the system drops whatever comes due while the app is open. */
-export function showNotificationsInForeground(): void {
-	System.setNotificationHandler({ handleNotification: async () => QUIET_BANNER });
+async function schedule({ id, at, title, body }: DatedNotification): Promise<void> {
+	await System.scheduleNotificationAsync({
+		identifier: id,
+		// iOS turns the date into an interval and forgets its start, so `data` keeps the date.
+		content: { title, body, sound: true, data: { at } },
+		trigger: {
+			type: System.SchedulableTriggerInputTypes.DATE,
+			date: at,
+			channelId: CHANNEL_ID,
+		},
+	});
 }
 
-export const phoneNotifications: Notifications = {
-	permission: async () => toPermission(await System.getPermissionsAsync()),
+export function createPhoneNotifications(): Notifications {
+	// Force-stopping an Android app drops its alarms, yet the library goes on listing them.
+	let canTrustList = Platform.OS !== 'android';
 
-	async nameChannel(name) {
-		if (Platform.OS !== 'android') return;
-		await System.setNotificationChannelAsync(CHANNEL_ID, {
-			name,
-			importance: System.AndroidImportance.DEFAULT,
-			showBadge: false,
-		});
-	},
+	// Without a handler, the system drops whatever comes due while the app is open.
+	System.setNotificationHandler({ handleNotification: async () => QUIET_BANNER });
 
-	async requestPermission() {
-		const ios = { allowAlert: true, allowSound: true, allowBadge: false };
-		return toPermission(await System.requestPermissionsAsync({ ios }));
-	},
+	return {
+		permission: async () => toPermission(await System.getPermissionsAsync()),
 
-	openSystemSettings: () => Linking.openSettings(),
+		async nameChannel(name) {
+			if (Platform.OS !== 'android') return;
+			await System.setNotificationChannelAsync(CHANNEL_ID, {
+				name,
+				importance: System.AndroidImportance.DEFAULT,
+				showBadge: false,
+			});
+		},
 
-	scheduled: async () => (await System.getAllScheduledNotificationsAsync()).flatMap(toDated),
+		async requestPermission() {
+			const ios = { allowAlert: true, allowSound: true, allowBadge: false };
+			return toPermission(await System.requestPermissionsAsync({ ios }));
+		},
 
-	async schedule({ id, at, title, body }) {
-		await System.scheduleNotificationAsync({
-			identifier: id,
-			// iOS turns the date into an interval and forgets its start, so `data` keeps the date.
-			content: { title, body, sound: true, data: { at } },
-			trigger: {
-				type: System.SchedulableTriggerInputTypes.DATE,
-				date: at,
-				channelId: CHANNEL_ID,
-			},
-		});
-	},
+		openSystemSettings: () => Linking.openSettings(),
 
-	cancel: (id) => System.cancelScheduledNotificationAsync(id),
+		async scheduled() {
+			const listed = (await System.getAllScheduledNotificationsAsync()).flatMap(toDated);
+			if (canTrustList) return listed;
+			await Promise.all(listed.filter(({ at }) => at > Date.now()).map(schedule));
+			canTrustList = true;
+			return listed;
+		},
 
-	async clear() {
-		await System.cancelAllScheduledNotificationsAsync();
-		await System.dismissAllNotificationsAsync();
-	},
-};
+		schedule,
+		cancel: (id) => System.cancelScheduledNotificationAsync(id),
+
+		async clear() {
+			await System.cancelAllScheduledNotificationsAsync();
+			await System.dismissAllNotificationsAsync();
+		},
+	};
+}

@@ -1,15 +1,18 @@
 import { expect, test } from '@jest/globals';
 import { Linking, Platform } from 'react-native';
 
-import { phoneNotifications } from '@/services/phone/notifications';
+import { createPhoneNotifications } from '@/services/phone/notifications';
 
 import { phoneTray } from '../../../dev/stand-ins/phone-tray';
+import { forceStop } from '../setup/notification-modules';
 import { system } from '../setup/system';
 
 const AT = Date.parse('2099-03-01T08:00:00Z');
 const FIRST = { id: '2099-03-01', at: AT, title: 'Vela', body: 'A quiet moment?' };
 const SECOND = { ...FIRST, id: '2099-03-02', at: AT + 86_400_000 };
 const NOTICE = { prayerId: 'a-prayer', notifiedAt: '2099-03-01T07:00:00.000Z' };
+
+const phoneNotifications = createPhoneNotifications();
 
 test('a phone that was never asked is askable, though Android calls it denied', async () => {
 	expect(await phoneNotifications.permission()).toBe('askable');
@@ -45,6 +48,13 @@ test('the same id replaces a reminder, and cancelling takes only its own', async
 	for (const reminder of [FIRST, SECOND, translated]) await phoneNotifications.schedule(reminder);
 	await phoneNotifications.cancel(FIRST.id);
 	expect(await phoneNotifications.scheduled()).toEqual([translated]);
+});
+
+test('reminders that are listed after a force stop will still ring', async () => {
+	await phoneNotifications.schedule(FIRST);
+	forceStop();
+	expect(await createPhoneNotifications().scheduled()).toEqual([FIRST]);
+	expect(system.scheduled.get(FIRST.id).isAlarmLost).toBeFalsy();
 });
 
 test('a dev notice shows at once, without sound, and can be found again', async () => {

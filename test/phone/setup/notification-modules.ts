@@ -27,6 +27,10 @@ function readBack([identifier, { content, trigger }]: [string, SystemNotificatio
 	};
 }
 
+export function forceStop() {
+	for (const notification of system.scheduled.values()) notification.isAlarmLost = isAndroid;
+}
+
 export const NOTIFICATION_MODULES = {
 	ExpoNotificationPermissionsModule: {
 		getPermissionsAsync: async () => permissionStatus(),

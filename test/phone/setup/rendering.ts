@@ -17,8 +17,16 @@ jest.mock('uniwind', () => ({
 	useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => '#808080') : '#808080'),
 }));
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-	__esModule: true,
-	...require('@gorhom/bottom-sheet/mock'),
-	BottomSheetModal: require('./sheet-modal').SheetModal,
-}));
+// The library's own mock never reports that a sheet has closed.
+jest.mock('@gorhom/bottom-sheet', () => {
+	const stock = require('@gorhom/bottom-sheet/mock');
+	class ClosingSheet extends stock.default {
+		close() {
+			this.props.onClose?.();
+		}
+		forceClose() {
+			this.close();
+		}
+	}
+	return { ...stock, __esModule: true, default: ClosingSheet };
+});

@@ -24,6 +24,7 @@ function newPhone() {
 export interface SystemNotification {
 	content: { title?: string; body?: string; sound?: boolean; data?: object };
 	trigger: { type: string; timestamp?: number; channelId?: string } | null;
+	isAlarmLost?: boolean;
 }
 
 /** The state of the phone behind the native modules. A test sets and reads it; each starts afresh. */

@@ -16,8 +16,8 @@ interface Audience {
 }
 
 const REMEMBERED_PRAYERS = 5000;
-// Each is an argument of its own, and a phone's call stack is finite.
-const COUNTS_PER_EVENT = 1000;
+// A Socket.IO client drops the link over a packet of more than 100 elements, the name included.
+const COUNTS_PER_EVENT = 99;
 
 /** The phones connected to this process, and the counts that they have been told. */
 export function createAudience(sockets: WallSockets): Audience {

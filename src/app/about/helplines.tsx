@@ -1,0 +1,1 @@
+export { HelplinesPage as default } from '@/components/care/helplines-page';

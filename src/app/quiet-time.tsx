@@ -1,0 +1,1 @@
+export { QuietTimePage as default } from '@/components/quiet-time/quiet-time-page';

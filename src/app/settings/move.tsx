@@ -1,0 +1,1 @@
+export { MovePage as default } from '@/components/move/move-page';

@@ -1,0 +1,1 @@
+export { LanguagePicker as default } from '@/components/welcome/language-picker';

@@ -1,0 +1,106 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type ListRenderItem, View, type ViewToken } from 'react-native';
+
+import { JournalFoot } from '@/components/journal/journal-ends';
+import { JournalItem } from '@/components/journal/journal-item';
+import { MonthStrip } from '@/components/journal/month-strip';
+import { AppText } from '@/components/ui/app-text';
+import { TextLink } from '@/components/ui/text-link';
+import { useDates } from '@/hooks/use-dates';
+import type { JournalEntry } from '@/types/records';
+import type { JournalRow } from '@/utils/journal-view';
+
+interface JournalListProps {
+	/** Names the filter and the search. Another one starts from the newest entry again. */
+	readonly view: string;
+	readonly rows: readonly JournalRow[];
+	readonly onMore: (entry: JournalEntry) => void;
+}
+
+/** A jump starts the list at that month, so it costs the same however far back the month is. */
+export function JournalList({ view, rows, onMore }: JournalListProps): ReactElement {
+	const { t } = useTranslation();
+	const [jump, setJump] = useState({ view, month: '', count: 0 });
+	const [monthInView, setMonthInView] = useState('');
+	if (jump.view !== view)
+		setJump({ view, month: '', count: jump.count + Number(jump.month !== '') });
+	const months = useMemo(
+		() => rows.filter((row) => row.isFirstOfMonth).map((row) => row.month),
+		[rows],
+	);
+	const shown = useMemo(
+		() =>
+			rows.slice(
+				Math.max(
+					0,
+					rows.findIndex(({ month }) => month <= jump.month),
+				),
+			),
+		[rows, jump],
+	);
+	const firstMonth = shown[0]?.month ?? '';
+	const laterMonth = months[months.indexOf(firstMonth) - 1];
+
+	const handleChoose = useCallback((month: string) => {
+		setJump((last) => ({ ...last, month, count: last.count + 1 }));
+		setMonthInView(month);
+	}, []);
+	const handleView = useCallback(
+		({ viewableItems }: { viewableItems: ViewToken<JournalRow>[] }) => {
+			if (viewableItems[0]) setMonthInView(viewableItems[0].item.month);
+		},
+		[],
+	);
+	const renderRow = useCallback<ListRenderItem<JournalRow>>(
+		({ item }) => (
+			<View className="gap-2 pb-3">
+				{item.isFirstOfMonth && <MonthHeading month={item.month} />}
+				<JournalItem entry={item.entry} onMore={onMore} />
+			</View>
+		),
+		[onMore],
+	);
+
+	return (
+		<>
+			<MonthStrip
+				months={months}
+				current={months.includes(monthInView) ? monthInView : firstMonth}
+				onChoose={handleChoose}
+			/>
+			<FlatList
+				key={jump.count}
+				testID="journal"
+				data={shown}
+				keyExtractor={({ entry }) => entry.id}
+				renderItem={renderRow}
+				initialNumToRender={5}
+				windowSize={7}
+				onViewableItemsChanged={handleView}
+				keyboardShouldPersistTaps="handled"
+				contentContainerClassName="px-4 pb-safe-offset-4"
+				ListHeaderComponent={
+					laterMonth === undefined ? null : (
+						<View className="items-center">
+							<TextLink
+								icon="arrowUp"
+								label={t('journal.newer')}
+								onPress={() => handleChoose(laterMonth)}
+							/>
+						</View>
+					)
+				}
+				ListFooterComponent={JournalFoot}
+			/>
+		</>
+	);
+}
+
+function MonthHeading({ month }: { readonly month: string }): ReactElement {
+	return (
+		<AppText variant="label" role="heading" aria-level={2} className="px-1 pt-2 text-soft">
+			{useDates().format(month, 'month')}
+		</AppText>
+	);
+}

@@ -34,9 +34,9 @@
 	--color-fill: #ffffff24;
 	--color-unlit: #ffffff47;
 	--color-glass: #06091673;
-	--color-sheen: #ffffff14;
-	--color-sheen-end: #ffffff08;
-	--color-frost: #181c48b8;
+	--color-sheen: #dfe4ff16;
+	--color-sheen-end: #c4ccff0a;
+	--color-frost: #1f234fb8;
 	--color-shade: #06091652;
 	--color-solid: #181b3a;
 
@@ -86,6 +86,15 @@
 	--color-danger-soft-hover: #ffa3a333;
 }
 
+/* Touches pass through the view but reach its children, which in a browser must ask for them. */
+@utility pointer-events-box-none {
+	pointer-events: box-none;
+
+	@variant web {
+		pointer-events: none;
+	}
+}
+
 :root {
 	@variant web {
 		/* The browser's counterpart of maxFontSizeMultiplier. */
@@ -108,13 +117,12 @@
 			outline: none;
 		}
 
-		& ::selection {
-			background-color: var(--color-unlit);
+		& textarea {
+			resize: none;
 		}
 
-		/* CSS has no box-none, and HeroUI lays such a view over the screen for its toasts. */
-		& .pointer-events-box-none {
-			pointer-events: none;
+		& ::selection {
+			background-color: var(--color-unlit);
 		}
 
 		/* For a control whose parent would clip the ring. */
@@ -124,7 +132,7 @@
 
 		/* Focus would otherwise scroll the frame of a sheet that is still sliding in. */
 		& .sheet-frame > * {
-			overflow: clip;
+			overflow: clip !important;
 		}
 	}
 }

@@ -27,8 +27,8 @@ export function Frost({ className, isBar = false }: FrostProps): ReactElement {
 	return (
 		<View className={frame}>
 			<BlurView
-				tint="dark"
-				intensity={isBar ? 70 : 90}
+				tint="systemChromeMaterialDark"
+				intensity={isBar ? 55 : 85}
 				blurMethod="dimezisBlurViewSdk31Plus"
 				blurTarget={blurTarget}
 				style={StyleSheet.absoluteFill}

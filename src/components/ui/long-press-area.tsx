@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useStableCallback } from '@/hooks/ui/use-stable-callback';
@@ -10,15 +10,32 @@ interface LongPressAreaProps {
 }
 
 export function LongPressArea({ onLongPress, children }: LongPressAreaProps): ReactElement {
-	const handleStart = useStableCallback(() => onLongPress());
+	const hasFired = useRef(false);
+	const fire = useStableCallback(onLongPress);
 	const gesture = useMemo(
-		() => Gesture.LongPress().runOnJS(true).onStart(handleStart),
-		[handleStart],
+		() =>
+			Gesture.LongPress()
+				.runOnJS(true)
+				.onBegin(() => {
+					hasFired.current = false;
+				})
+				.onStart(() => {
+					hasFired.current = true;
+					fire();
+				}),
+		[fire],
 	);
+
+	// A browser would turn the lifted finger into a click on whatever has just opened.
+	function handleTouchEnd(event: GestureResponderEvent): void {
+		if (hasFired.current && event.cancelable) event.preventDefault();
+	}
 
 	return (
 		<GestureDetector gesture={gesture} touchAction="pan-y">
-			<View collapsable={false}>{children}</View>
+			<View collapsable={false} onTouchEnd={handleTouchEnd}>
+				{children}
+			</View>
 		</GestureDetector>
 	);
 }

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Easing, ReduceMotion, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -57,6 +57,8 @@ function OpenSheet({ label, onClosed, children, ...heading }: SheetProps): React
 						animationConfigs={motion}
 						overrideReduceMotion={ReduceMotion.Never}
 						enablePanDownToClose
+						// In a browser, a drag that starts on a button ends by pressing it.
+						enableContentPanningGesture={Platform.OS !== 'web'}
 						enableOverDrag={false}
 						enableBlurKeyboardOnGesture
 						keyboardBlurBehavior="restore"

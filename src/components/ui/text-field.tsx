@@ -69,7 +69,7 @@ export function TextField({
 	return (
 		<View className="gap-2">
 			{!isLabelHidden && (
-				<AppText aria-hidden variant="small" className="px-1">
+				<AppText aria-hidden variant="small" className="px-2">
 					{label}
 				</AppText>
 			)}
@@ -96,7 +96,7 @@ export function TextField({
 				)}
 			</View>
 			{counter !== undefined && (
-				<AppText variant="caption" className="px-1 text-right text-soft">
+				<AppText variant="caption" className="px-2 text-right text-soft">
 					{counter}
 				</AppText>
 			)}

@@ -51,12 +51,12 @@ export function ToastCard({
 		>
 			<Frost className="rounded-3xl border border-unlit" />
 			<View className="flex-row items-center gap-3 py-2 pr-2 pl-4">
-				<Icon name={icon} tone={isError ? 'danger' : 'candle'} />
-				<View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+				<Icon name={icon} tone={isError ? 'danger' : 'muted'} />
+				<View className="flex-1 flex-row flex-wrap items-center justify-end">
 					<AppText
 						variant="small"
 						role={isError ? 'alert' : 'status'}
-						className="shrink grow basis-[8rem] py-2"
+						className="shrink grow basis-[8rem] py-2 pr-2"
 					>
 						{message}
 					</AppText>

@@ -8,7 +8,9 @@ const ANY_SIGN = /[\d@$*#%+|]|![a-zñ!]/;
 // A last "!" or "?" is punctuation, not a letter.
 const SIGNED_WORD = /[a-zñ\d@$][a-zñ\d@$*#%&+|!?]+[a-zñ\d@$*#%+]/g;
 const ANY_BREAK = /[-_.][a-zñ\d]/;
-const BROKEN_WORD = /[a-zñ\d@$]+(?:(?:[-_]{1,4}|\.)[a-zñ\d@$]+)*/g;
+const BROKEN_WORD = /(?<![a-zñ\d@$'])[a-zñ\d@$]+(?:(?:[-_]{1,4}|\.)[a-zñ\d@$]+)+/g;
+// Initials such as "P.T.S." are not a masked word.
+const INITIALS = /^.(?:[-_.][^-_.])+$/;
 const BREAKS = /[-_.]/g;
 const EMPHASIS = /(^| )\*{1,3}([a-zñ][^*]*)\*{1,3}(?![a-zñ*])/g;
 const MASK = /[*#%]/;
@@ -39,15 +41,12 @@ function isPadded(word: string): boolean {
 
 /** "mier-da" and "f_ck". */
 function isBroken(word: string): boolean {
-	if (word.length < SHORTEST_BROKEN) return false;
+	if (INITIALS.test(word)) return false;
 	const pieces = word.split(BREAKS);
-	if (pieces.length === 1) return false;
 	const { vulgar } = getLexicon();
 	const joined = pieces.join('');
 	const isWhole = joined.length >= SHORTEST_BROKEN && readLeetspeak(joined).some(vulgar.has);
-	// Initials such as "P.T.S." are not a masked word.
-	const isInitials = pieces.every((piece) => piece.length === 1);
-	return isWhole || (!isInitials && vulgar.fits(pieces.join('*')));
+	return isWhole || vulgar.fits(pieces.join('*'));
 }
 
 function dropEmphasis(text: string): string {

@@ -1,6 +1,6 @@
 import { readLeetspeak } from './leetspeak';
-import { isVulgar } from './lexicon';
-import type { PlainText } from './plain-text';
+import { getLexicon, isVulgar } from './lexicon';
+import { type PlainText, readTyped } from './plain-text';
 import { findTokens, type TextSpan, type Token } from './spans';
 
 const GLYPH = '[a-zñ\\d@$]';
@@ -8,43 +8,52 @@ const LONE_GLYPH = `(?:${GLYPH}|!)(?!${GLYPH}|'[a-z])`;
 const FIRST_GLYPH = `(?<!${GLYPH}|[a-z]')${GLYPH}`;
 const GAP = "[^a-zñ\\d@$!']{1,3}";
 
-// Three letters are too often someone's initials.
-const SHORTEST = 4;
+const SHORTEST = 3;
 const RUNS = [
 	new RegExp(`${FIRST_GLYPH}(?:${GAP}${LONE_GLYPH}){${SHORTEST - 1},}`, 'g'),
 	// Each word of "s.h.i.t l.i.f.e" apart.
 	new RegExp(`${FIRST_GLYPH}(?:[-_.*/,+~]${LONE_GLYPH}){${SHORTEST - 1},}`, 'g'),
 ];
+const GAPS = new RegExp(GAP, 'g');
 const GLYPHS = new RegExp(`${GLYPH}|!`, 'g');
 // Words of one letter, which may stand beside the spelled one: "u r a b i t c h".
-const SHORT_WORDS = /^[aeioruy!]*$/;
-const MARGINS = [0, 1, 2, 3];
-// A longer run is no listed word however it is trimmed.
-const LONGEST_TRIMMED = 24;
+const SHORT_WORDS_BEFORE = /^[aeioruy]{0,3}/;
+const SHORT_WORD_AFTER = /[aeiouy!]$/;
+const INITIALS = /^(?:\p{Lu}\P{L}*){3}$/u;
+
+function locate(run: Token, { start, end }: TextSpan): TextSpan {
+	const glyphs = findTokens(run.text, GLYPHS);
+	return {
+		start: run.start + (glyphs[start]?.start ?? 0),
+		end: run.start + (glyphs[end - 1]?.end ?? 0),
+	};
+}
+
+/** Where a listed word lies among a run's letters. */
+function findListed(letters: string): TextSpan | undefined {
+	const { vulgar, ambiguous } = getLexicon();
+	const lastStart = SHORT_WORDS_BEFORE.exec(letters)?.[0].length ?? 0;
+	const firstEnd = letters.length - (SHORT_WORD_AFTER.test(letters) ? 1 : 0);
+	for (let start = 0; start <= lastStart; start++) {
+		for (let end = letters.length; end >= Math.max(firstEnd, start + SHORTEST); end--) {
+			const word = letters.slice(start, end);
+			if (vulgar.has(word) || ambiguous.has(word)) return { start, end };
+		}
+	}
+	return isVulgar(letters) ? { start: 0, end: letters.length } : undefined;
+}
 
 function findInRun(run: Token): TextSpan[] {
-	const word = run.text.match(GLYPHS)?.join('') ?? '';
-	for (const from of MARGINS) {
-		for (const margin of MARGINS) {
-			const to = word.length - margin;
-			if (to - from < SHORTEST || !SHORT_WORDS.test(word.slice(0, from) + word.slice(to)))
-				break;
-			if (readLeetspeak(word.slice(from, to)).some(isVulgar)) return [locate(run, from, to)];
-			if (word.length > LONGEST_TRIMMED) return [];
-		}
+	for (const letters of readLeetspeak(run.text.replace(GAPS, ''))) {
+		const listed = findListed(letters);
+		if (listed) return [locate(run, listed)];
 	}
 	return [];
 }
 
-function locate(run: Token, from: number, to: number): TextSpan {
-	const glyphs = findTokens(run.text, GLYPHS);
-	return {
-		start: run.start + (glyphs[from]?.start ?? 0),
-		end: run.start + (glyphs[to - 1]?.end ?? 0),
-	};
-}
-
 /** Words spelled letter by letter, with spaces or signs between. */
-export function findSpelled({ text }: PlainText): TextSpan[] {
-	return RUNS.flatMap((pattern) => findTokens(text, pattern)).flatMap(findInRun);
+export function findSpelled(plain: PlainText): TextSpan[] {
+	return RUNS.flatMap((pattern) => findTokens(plain.text, pattern))
+		.flatMap(findInRun)
+		.filter((span) => !INITIALS.test(readTyped(plain, span)));
 }

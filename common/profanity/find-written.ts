@@ -41,7 +41,7 @@ export function findWritten(plain: PlainText, lang: Language): TextSpan[] {
 			insults.matches(words, index)
 		) {
 			if (!innocent.matches(words, index) && !isName(plain, token)) spans.push(token);
-		} else if (next && isCutInTwo(token, next)) {
+		} else if (next && words[index + 1] !== CLAUSE_EDGE && isCutInTwo(token, next)) {
 			spans.push({ start: token.start, end: next.end });
 		}
 	});

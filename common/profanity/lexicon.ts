@@ -17,6 +17,8 @@ export const LISTS: Readonly<Record<Language, WordList & PhraseList>> = {
 	fr: { ...FR_WORDS, ...FR_PHRASES },
 };
 
+const SHORTEST_WORD = 3;
+
 interface Lexicon {
 	readonly vulgar: WordSet;
 	readonly stems: RegExp;
@@ -60,7 +62,8 @@ export function getLexicon(): Lexicon {
 
 /** Whether a plain word is vulgar with no help from its neighbours. */
 export function isVulgar(word: string): boolean {
+	if (word.length < SHORTEST_WORD) return false;
 	const { vulgar, stems } = getLexicon();
 	if (vulgar.find(word) !== undefined || stems.test(word)) return true;
-	return word.includes('v') && isVulgar(word.replaceAll('v', 'u'));
+	return word.includes('v') && vulgar.has(word.replace('v', 'u'));
 }

@@ -29,7 +29,7 @@ interface Phrase {
 
 function parseSlot(source: string): Slot {
 	const choices = source.replace(/[[\]?]/g, '').split('|');
-	return { words: new Set(choices.flatMap(expandBraces)), isOptional: source.endsWith('?') };
+	return { words: new Set(expandBraces(choices)), isOptional: source.endsWith('?') };
 }
 
 function parsePhrase(source: string, parsed: Map<string, Slot>): Phrase {

@@ -105,3 +105,8 @@ export function toPlainText(typed: string): PlainText {
 export function toTypedSpan({ offsets }: PlainText, { start, end }: TextSpan): TextSpan {
 	return { start: offsets[start] ?? 0, end: offsets[end] ?? 0 };
 }
+
+export function readTyped(plain: PlainText, span: TextSpan): string {
+	const { start, end } = toTypedSpan(plain, span);
+	return plain.typed.slice(start, end);
+}

@@ -51,7 +51,7 @@
 	--color-aurora-4: #2fb0f0;
 	--color-ember-1: #ff7a33;
 	--color-ember-2: #cf2f55;
-	--color-ember-3: #e8801a;
+	--color-ember-3: #ff5a1f;
 	--color-ember-4: #d946a8;
 	--color-tide-1: #1cb8f0;
 	--color-tide-2: #2563eb;
@@ -60,11 +60,11 @@
 	--color-rose-1: #fb6fae;
 	--color-rose-2: #a04ad9;
 	--color-rose-3: #f4507a;
-	--color-rose-4: #fda48f;
+	--color-rose-4: #ff6f9c;
 	--color-forest-1: #55cc62;
 	--color-forest-2: #0f8a68;
-	--color-forest-3: #8fb020;
-	--color-forest-4: #e0b84a;
+	--color-forest-3: #3fbf4a;
+	--color-forest-4: #2dd4a0;
 }
 
 /* HeroUI's own tokens. Vela has one theme, so they are set whatever the system's is. */

@@ -37,7 +37,8 @@ export function Stage({ backdrop, isStill, cover, children }: StageProps): React
 	return (
 		<MaterialContext value={material}>
 			<BlurTargetView ref={blurTarget} style={StyleSheet.absoluteFill}>
-				<Aurora backdrop={backdrop} isStill={isStill} />
+				{/* Each move would have a sheet's blur drawn again. */}
+				<Aurora backdrop={backdrop} isStill={isStill || hasLayers} />
 			</BlurTargetView>
 			<Toaster>
 				<Coverable isCovered={hasLayers}>{children}</Coverable>

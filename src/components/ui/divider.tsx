@@ -7,5 +7,5 @@ interface DividerProps {
 }
 
 export function Divider({ className }: DividerProps): ReactElement {
-	return <Separator thickness={1} className={cn('mx-2 bg-hairline', className)} />;
+	return <Separator thickness={1} className={cn('mx-2 my-1 bg-hairline', className)} />;
 }

@@ -20,9 +20,11 @@ interface NoteProps {
 
 export function Note({ icon, text, tone, isAlert, children, className }: NoteProps): ReactElement {
 	useAnnouncement(isAlert ? text : undefined);
+	// The danger colour alone misses 4.5:1 where the aurora is brightest.
+	const ground = tone === 'danger' ? 'rounded-2xl bg-glass p-3' : 'px-2';
 
 	return (
-		<View className={cn('flex-row gap-2 px-2', className)}>
+		<View className={cn('flex-row gap-2', ground, className)}>
 			<Icon name={icon} tone={tone} />
 			<View className="flex-1 items-start gap-2">
 				<AppText variant="small" tone={tone} role={isAlert ? 'alert' : undefined}>

@@ -29,7 +29,9 @@ export function Placeholder({
 					{title}
 				</AppText>
 				{description !== undefined && (
-					<AppText className="text-center text-soft">{description}</AppText>
+					<AppText className="text-center text-soft web:text-balance">
+						{description}
+					</AppText>
 				)}
 			</View>
 			{children}

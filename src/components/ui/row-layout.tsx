@@ -42,11 +42,11 @@ export function RowLayout({
 
 	return (
 		<>
-			{isGrouped && <Divider className="mx-4" />}
+			{isGrouped && <Divider className="mx-4 my-0" />}
 			<View
 				className={cn(
 					'flex-row items-center gap-3',
-					isGrouped ? 'min-h-13.5 px-4 py-1' : 'min-h-11 px-2',
+					isGrouped ? 'min-h-13.5 px-4 py-1' : 'min-h-12 px-2',
 					className,
 				)}
 			>

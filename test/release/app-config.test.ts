@@ -25,9 +25,9 @@ function libraryPermissions() {
 		.map(([, name]) => name);
 }
 
-function assetsOf(config, folder: string) {
-	const paths = [...JSON.stringify(config).matchAll(/"(\.\.?\/assets\/[^"]+)"/g)];
-	return paths.map(([, file]) => path.resolve(ROOT, folder, file));
+function assetsOf({ _internal, ...config }, folder: string) {
+	const files = JSON.stringify(config).match(/[^"]*\/assets\/(images|locales)\/[^"]+/g);
+	return files.map((file) => path.resolve(ROOT, folder, file));
 }
 
 describe('the app config', () => {
@@ -114,6 +114,9 @@ describe('the app config', () => {
 		const assets = assetsOf(config, '.');
 		assert.ok(assets.includes(path.join(ROOT, 'assets/images/icon.png')));
 		for (const file of assets) assert.ok(existsSync(file), `${file} is missing`);
-		assert.deepEqual(assetsOf(await introspect('dev'), 'dev'), assets);
+
+		const dev = await introspect('dev');
+		assert.deepEqual(assetsOf(dev, 'dev'), assets);
+		assert.ok(existsSync(dev.web.favicon), 'Expo opens the favicon from the working directory');
 	});
 });

@@ -6,6 +6,8 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 // expo-router's testing library loads this mock by name, so its gaps are filled at the source.
 jest.mock('react-native-reanimated/mock', () => ({
 	...jest.requireActual<object>('react-native-reanimated/mock'),
+	css: jest.requireActual('react-native-reanimated').css,
+	steps: jest.requireActual('react-native-reanimated').steps,
 	useReducedMotion: () => true,
 	useComposedEventHandler: () => () => undefined,
 }));
@@ -17,16 +19,8 @@ jest.mock('uniwind', () => ({
 	useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => '#808080') : '#808080'),
 }));
 
-// The library's own mock never reports that a sheet has closed.
-jest.mock('@gorhom/bottom-sheet', () => {
-	const stock = require('@gorhom/bottom-sheet/mock');
-	class ClosingSheet extends stock.default {
-		close() {
-			this.props.onClose?.();
-		}
-		forceClose() {
-			this.close();
-		}
-	}
-	return { ...stock, __esModule: true, default: ClosingSheet };
-});
+jest.mock('@gorhom/bottom-sheet', () => ({
+	...require('@gorhom/bottom-sheet/mock'),
+	__esModule: true,
+	default: require('./still-sheet').StillSheet,
+}));

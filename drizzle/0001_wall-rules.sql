@@ -12,6 +12,9 @@ CREATE TRIGGER announce_status AFTER UPDATE OF status ON prayers
 	FOR EACH ROW WHEN (OLD.status <> NEW.status) EXECUTE FUNCTION announce_prayer();
 --> statement-breakpoint
 
+-- No transaction updates a prayer twice. A second update has PostgreSQL check the foreign key again,
+-- which locks the author after the prayer and deadlocks with their Delete everything.
+
 -- A report counts while it is active and not overruled. The third sends the prayer to review,
 -- and a falling count never brings it back.
 CREATE FUNCTION count_report() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -20,17 +23,18 @@ DECLARE
 	change integer := coalesce(NEW.active AND NOT NEW.overruled, false)::integer
 		- coalesce(OLD.active AND NOT OLD.overruled, false)::integer;
 BEGIN
-	IF change <> 0 THEN
-		UPDATE prayers SET report_count = report_count + change WHERE id = target;
+	IF change = 0 THEN
+		RETURN NULL;
 	END IF;
-	IF change > 0 THEN
-		UPDATE prayers SET status = 'underReview'
-		WHERE id = target AND status = 'visible' AND report_count >= 3;
+	UPDATE prayers SET report_count = report_count + 1, status = 'underReview'
+	WHERE id = target AND change = 1 AND status = 'visible' AND report_count + 1 >= 3;
+	IF NOT FOUND THEN
+		UPDATE prayers SET report_count = report_count + change WHERE id = target;
 	END IF;
 	RETURN NULL;
 END $$;
 --> statement-breakpoint
-CREATE TRIGGER count_report AFTER INSERT OR UPDATE OR DELETE ON reports
+CREATE TRIGGER count_report AFTER INSERT OR UPDATE OF active OR DELETE ON reports
 	FOR EACH ROW EXECUTE FUNCTION count_report();
 --> statement-breakpoint
 
@@ -38,10 +42,11 @@ CREATE TRIGGER count_report AFTER INSERT OR UPDATE OR DELETE ON reports
 CREATE FUNCTION overrule_reports() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
 	UPDATE reports SET overruled = true WHERE prayer_id = NEW.id AND NOT overruled;
-	RETURN NULL;
+	NEW.report_count := 0;
+	RETURN NEW;
 END $$;
 --> statement-breakpoint
-CREATE TRIGGER overrule_reports AFTER UPDATE OF status ON prayers
+CREATE TRIGGER overrule_reports BEFORE UPDATE OF status ON prayers
 	FOR EACH ROW WHEN (NEW.status = 'visible') EXECUTE FUNCTION overrule_reports();
 --> statement-breakpoint
 

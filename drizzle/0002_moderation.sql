@@ -66,9 +66,16 @@ BEGIN
 	PERFORM lock_identity($1);
 	reported := ARRAY(SELECT prayer_id FROM reports WHERE reporter_id = $1 AND NOT overruled);
 	PERFORM FROM prayers WHERE id = ANY (reported) ORDER BY id FOR NO KEY UPDATE;
-	UPDATE reports SET overruled = true WHERE reporter_id = $1 AND NOT overruled;
+	WITH dismissed AS (
+		UPDATE reports SET overruled = true WHERE reporter_id = $1 AND NOT overruled
+		RETURNING prayer_id, active
+	)
+	SELECT array_agg(prayer_id) INTO reported FROM dismissed WHERE active;
+	-- Going back on the wall clears the count, so no prayer matches both updates.
 	UPDATE prayers SET status = 'visible'
-	WHERE id = ANY (reported) AND status = 'underReview' AND report_count = 0;
+	WHERE id = ANY (reported) AND status = 'underReview' AND report_count = 1;
+	UPDATE prayers SET report_count = report_count - 1
+	WHERE id = ANY (reported) AND report_count > 0;
 END $$;
 --> statement-breakpoint
 REVOKE ALL ON ALL FUNCTIONS IN SCHEMA moderation FROM PUBLIC;

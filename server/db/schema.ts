@@ -49,7 +49,7 @@ export const prayers = pgTable(
 		prayCount: integer('pray_count').notNull().default(0),
 		candleCount: integer('candle_count').notNull().default(0),
 		giftCount: integer('gift_count').notNull().default(0),
-		/** Kept by a trigger on `reports`. */
+		/** Active reports that no moderator has overruled. The database keeps it. */
 		reportCount: integer('report_count').notNull().default(0),
 		status: prayerStatus('status').notNull().default('visible'),
 		notifiedAt: timestamp('notified_at', INSTANT),

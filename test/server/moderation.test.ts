@@ -160,6 +160,31 @@ describe('reports and moderation', () => {
 		await assertState(disputed.id, 'underReview', 1);
 	});
 
+	it('never waits for an author who is leaving, which would deadlock', async (t) => {
+		const { author, id } = await postAsStranger(server.url);
+		const leaving = await holdOpen(server.database, 'select lock_identity($1)', [
+			author.anonId,
+		]);
+		t.after(leaving.commit);
+		const hurry = (action: string, target: string) =>
+			server.query(`set local lock_timeout = '4s'; select moderation.${action}('${target}')`);
+		await reportThrice(server.url, id);
+		await hurry('approve', id);
+		for (const { anonId } of await reportThrice(server.url, id))
+			await hurry('dismiss_reports_by', anonId);
+		await assertState(id, 'visible', 0);
+		const user = await createUser(server.url);
+		assert.deepEqual(
+			tally([
+				await user.pray(id),
+				await user.buy(id),
+				await user.report(id),
+				await user.call('DELETE', '/me'),
+			]),
+			{ 200: 2, 204: 2 },
+		);
+	});
+
 	it('says so when an id matches nothing', async () => {
 		for (const action of ['approve', 'remove', 'ban', 'unban', 'dismiss_reports_by']) {
 			await assert.rejects(moderate(action, randomUUID()), /No (prayer|identity) has the id/);

@@ -48,7 +48,8 @@ export async function readCandidates(
 					where prayer_id = prayers.id and reporter_id = ${anonId} and active
 				)
 			order by created_at
-			limit ${CANDIDATE_LIMIT}
+			-- Shown a plain number, the planner may read and sort a whole tier instead.
+			limit (select ${CANDIDATE_LIMIT}::integer)
 		) as found
 		order by step.position
 		limit ${CANDIDATE_LIMIT}`);

@@ -32,6 +32,12 @@ async function checkAppPort(port: number): Promise<void> {
 	probe.close();
 }
 
+/** The server logs JSON, which would be hard to read among Expo's lines. */
+function printLogLine(line: string): void {
+	const { level, time, pid, hostname, msg, ...details } = JSON.parse(line);
+	console.log('API:', msg, Object.keys(details).length > 0 ? details : '');
+}
+
 function startExpo(appPort: number, apiPort: number): ChildProcess {
 	const command = [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', String(appPort)];
 	return spawn(process.execPath, command, {
@@ -45,7 +51,7 @@ async function main(): Promise<void> {
 	const config = parseConfig(environment);
 	const appPort = parseSettings(appSettings, environment).APP_PORT;
 	await prepareDevDatabase(config.databaseUrl);
-	const app = await buildDevApp({ config });
+	const app = await buildDevApp({ config, logStream: { write: printLogLine } });
 	await serve(app, config);
 	await checkAppPort(appPort);
 

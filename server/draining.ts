@@ -27,7 +27,8 @@ export function drainOnClose(app: FastifyInstance): void {
 	app.server.on('connection', (socket) => connections.add(socket.on('close', forget)));
 	app.server.on('upgrade', (_request, socket) => upgraded.add(socket));
 	app.addHook('preClose', async () => {
-		const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS).unref();
+		if (!app.server.listening) return;
+		const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS);
 		app.server.once('close', () => clearInterval(sweeper));
 	});
 }

@@ -13,7 +13,7 @@ const REST_PER_FLUSH = 4;
 /** Sends at once on a quiet wall, then at most once a tick, in batches of at most `batchSize`. */
 export function createCountTicker(batchSize: number, send: (batch: Counts[]) => void): CountTicker {
 	const waiting = new Map<string, Counts>();
-	let timer: NodeJS.Timeout | undefined;
+	let timer: ReturnType<typeof setTimeout> | undefined;
 
 	function flush(): void {
 		const changed = [...waiting.values()];

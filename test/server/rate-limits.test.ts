@@ -4,7 +4,6 @@ import { describe, it, type TestContext } from 'node:test';
 
 import {
 	actAs,
-	createUser,
 	createUsers,
 	makeCredentials,
 	register,

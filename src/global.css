@@ -77,7 +77,6 @@
 	--color-accent-foreground: #0b0e26;
 	--color-default: #ffffff38;
 	--color-backdrop: #00000085;
-	--color-field-placeholder: #b8bed8;
 
 	/* Its buttons cannot parse the stock color-mix() values of these. */
 	--color-default-hover: #ffffff47;

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Platform, Text, TextInput, type TextInputProps, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
+import { useColor } from '@/hooks/ui/use-color';
+
 import { AppText } from './app-text';
 import { Glass } from './glass';
 import { type Highlight, highlightWords } from './highlight-words';
@@ -43,7 +45,7 @@ export function PrayerField({
 		textAlignVertical: 'top',
 		keyboardAppearance: 'dark',
 		maxFontSizeMultiplier: 2,
-		placeholderTextColorClassName: 'accent-muted',
+		placeholderTextColor: useColor('muted'),
 	};
 
 	return (

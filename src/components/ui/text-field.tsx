@@ -4,6 +4,7 @@ import { type ReactElement, useId } from 'react';
 import { Platform, type TextInputProps, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
+import { useColor } from '@/hooks/ui/use-color';
 import { useEchoedText } from '@/hooks/ui/use-echoed-text';
 
 import { AppText } from './app-text';
@@ -64,6 +65,7 @@ export function TextField({
 	const text = useEchoedText({ value, onChangeText });
 	// These lift a sheet over the keyboard, with a call that the browser does not have.
 	const sheetHandlers = useBottomSheetAwareHandlers();
+	const muted = useColor('muted');
 	const hasError = error !== '';
 
 	return (
@@ -84,6 +86,9 @@ export function TextField({
 					isInvalid={hasError}
 					multiline={isMultiline}
 					textAlignVertical={isMultiline ? 'top' : 'center'}
+					// A browser that has only just loaded cannot yet read a colour from a class.
+					placeholderTextColorClassName={undefined}
+					placeholderTextColor={muted}
 					keyboardAppearance="dark"
 					maxFontSizeMultiplier={2}
 					variant="secondary"

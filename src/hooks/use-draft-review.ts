@@ -6,10 +6,12 @@ import { speaksOfSelfHarm } from '@/utils/crisis-words';
 import { holdsIdentifyingDetail } from '@/utils/identifying-details';
 import { findProfanity, type TextSpan } from '@common/profanity';
 
+import { useIsSlow } from './use-is-slow';
 import { useStores } from './use-stores';
 
 interface DraftReview {
-	readonly blocked: readonly TextSpan[];
+	readonly isBlocked: boolean;
+	readonly highlights: readonly TextSpan[];
 	readonly firstBlockedWord: string | null;
 	readonly isIdentifying: boolean;
 	readonly needsCare: boolean;
@@ -20,13 +22,22 @@ export function useDraftReview({ text: typed, isPublic }: Draft): DraftReview {
 	const language = useStore(useStores().identity, (state) => state.language);
 	const text = useDeferredValue(typed);
 
-	return useMemo(() => {
-		const blocked = isPublic ? findProfanity(text, language) : [];
-		return {
-			blocked,
-			firstBlockedWord: blocked[0] ? text.slice(blocked[0].start, blocked[0].end) : null,
+	const { found, ...review } = useMemo(
+		() => ({
+			found: isPublic ? findProfanity(text, language) : [],
 			isIdentifying: isPublic && holdsIdentifyingDetail(text),
 			needsCare: speaksOfSelfHarm(text),
-		};
-	}, [text, isPublic, language]);
+		}),
+		[text, isPublic, language],
+	);
+	// The last word may be half typed ("cul" of "culpa"), so it is pointed out only after a pause.
+	const hasPaused = useIsSlow(found.at(-1)?.end === text.length);
+	const highlights = found.filter(({ end }) => end < text.length || hasPaused);
+
+	return {
+		...review,
+		highlights,
+		isBlocked: found.length > 0,
+		firstBlockedWord: highlights[0] ? text.slice(highlights[0].start, highlights[0].end) : null,
+	};
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const PATIENCE_MS = 600;
 
-/** True once a wait has lasted long enough to deserve a spinner. */
+/** True once a wait has lasted long enough to be noticed. */
 export function useIsSlow(isWaiting: boolean): boolean {
 	const [isSlow, setIsSlow] = useState(false);
 

@@ -24,7 +24,13 @@ export function DraftForm({ draft }: { readonly draft: Draft }): ReactElement {
 	const [toast, navigation] = [useToaster(), useNavigation()];
 	const { isSending, error } = useStore(composer);
 	const { counter, isEmpty, complaint } = useTextCheck(draft.text, MAX_PRAYER_LENGTH);
-	const { blocked, firstBlockedWord: word, isIdentifying, needsCare } = useDraftReview(draft);
+	const {
+		isBlocked,
+		highlights,
+		firstBlockedWord: word,
+		isIdentifying,
+		needsCare,
+	} = useDraftReview(draft);
 	const obstacle = complaint ?? (word === null ? null : t('compose.rephraseWord', { word }));
 	const message = obstacle ?? (error === null ? null : explainFailure(t, error));
 
@@ -48,7 +54,7 @@ export function DraftForm({ draft }: { readonly draft: Draft }): ReactElement {
 	const submit = (
 		<PillButton
 			label={t(draft.isPublic ? 'compose.post' : 'common.save')}
-			isDisabled={isEmpty || obstacle !== null}
+			isDisabled={isEmpty || isBlocked || obstacle !== null}
 			isPending={isSending}
 			onPress={handleSubmit}
 		/>
@@ -62,7 +68,7 @@ export function DraftForm({ draft }: { readonly draft: Draft }): ReactElement {
 				placeholder={t('compose.placeholder')}
 				value={draft.text}
 				onChangeText={(text) => composer.change({ text })}
-				highlights={blocked}
+				highlights={highlights}
 				counter={counter}
 				hasError={obstacle !== null}
 				isReadOnly={isSending}

@@ -22,7 +22,6 @@ const MonthChip = memo(function MonthChip({
 	return (
 		<Chip
 			label={format(month, 'shortMonth')}
-			accessibleName={format(month, 'month')}
 			isSelected={isSelected}
 			onPress={() => onChoose(month)}
 		/>

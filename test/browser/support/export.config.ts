@@ -1,0 +1,5 @@
+import { exportPreview } from '../../../scripts/preview';
+
+export default async function exportOnce() {
+	process.env.PREVIEW_DIR = await exportPreview();
+}

@@ -12,7 +12,7 @@ interface Audience {
 	/** Sends the counts with the next tick, if they are news. */
 	readonly tellCounts: (counts: Counts) => void;
 	readonly tellChange: (id: string, prayer: Prayer | undefined) => void;
-	readonly stop: () => void;
+	readonly stop: () => Promise<void>;
 }
 
 const REMEMBERED_PRAYERS = 5000;
@@ -22,9 +22,7 @@ const COUNTS_PER_EVENT = 99;
 /** The phones connected to this process, and the counts that they have been told. */
 export function createAudience(sockets: WallSockets): Audience {
 	const told = new LRUCache<string, Counts>({ max: REMEMBERED_PRAYERS });
-	const ticker = createCountTicker(COUNTS_PER_EVENT, (batch) =>
-		sockets.emit('prayer:count', ...batch),
-	);
+	const ticker = createCountTicker(COUNTS_PER_EVENT, sockets.emitCounts);
 
 	return {
 		tellCounts(counts) {

@@ -27,11 +27,10 @@ const messageSchema = z.object({ sender: z.string(), batch: z.array(countsSchema
 /** Carries counts to the other processes once a tick: a NOTIFY for each pray would queue every commit. */
 export function createPeerCounts(queries: Queries, log: Log): PeerCounts {
 	const sender = randomUUID();
-	let sending: Promise<unknown> = Promise.resolve();
-	const ticker = createCountTicker(BATCH_SIZE, (batch) => {
+	const ticker = createCountTicker(BATCH_SIZE, async (batch) => {
 		const notify = sql`select pg_notify(${COUNTS_CHANNEL}, ${JSON.stringify({ sender, batch })})`;
-		sending = sending
-			.then(() => queries.execute(notify))
+		await queries
+			.execute(notify)
 			.catch((error: unknown) => log.warn({ err: error }, 'Could not share counts'));
 	});
 
@@ -41,9 +40,6 @@ export function createPeerCounts(queries: Queries, log: Log): PeerCounts {
 			const message = messageSchema.parse(JSON.parse(payload));
 			return message.sender === sender ? [] : message.batch;
 		},
-		async stop() {
-			ticker.stop();
-			await sending;
-		},
+		stop: ticker.stop,
 	};
 }

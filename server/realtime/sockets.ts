@@ -1,8 +1,9 @@
 import type { Server as HttpServer } from 'node:http';
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 
 import { Server } from 'socket.io';
 
-import type { WallEvents } from '@common/contract';
+import type { Counts, WallEvents } from '@common/contract';
 
 export interface WallSockets {
 	readonly io: Server;
@@ -10,12 +11,19 @@ export interface WallSockets {
 		name: Name,
 		...values: Parameters<WallEvents[Name]>
 	) => void;
+	/** Tells one group of phones at a time, so that no request or new prayer waits for them all. */
+	readonly emitCounts: (batch: readonly Counts[]) => Promise<void>;
 	/** Makes every phone reconnect and fetch the wall again. */
 	readonly reset: () => void;
 	readonly close: () => void;
 }
 
 const WALL_ROOM = 'wall';
+const GROUP_COUNT = 64;
+
+function nameGroup(index: number): string {
+	return `${WALL_ROOM}:${index % GROUP_COUNT}`;
+}
 
 export function attachSockets(httpServer: HttpServer): WallSockets {
 	const io = new Server(httpServer, {
@@ -27,11 +35,20 @@ export function attachSockets(httpServer: HttpServer): WallSockets {
 		// Phones only listen.
 		maxHttpBufferSize: 8192,
 	});
-	io.on('connection', (socket) => socket.join(WALL_ROOM));
+	let arrivals = 0;
+	io.on('connection', (socket) => socket.join([WALL_ROOM, nameGroup(arrivals++)]));
 
 	return {
 		io,
 		emit: (name, ...values) => io.to(WALL_ROOM).emit(name, ...values),
+		async emitCounts(batch) {
+			for (let index = 0; index < GROUP_COUNT; index++) {
+				const group = nameGroup(index);
+				if (!io.sockets.adapter.rooms.has(group)) continue;
+				io.to(group).emit('prayer:count', ...batch);
+				await yieldToRequests();
+			}
+		},
 		// After `disconnect()` a client would stay away; after a closed transport it comes back.
 		reset: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
 		close: () => void io.engine.close(),

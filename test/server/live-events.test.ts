@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 
 import type { Counts, WallPage } from '@common/contract';
 
@@ -57,25 +58,29 @@ describe('live events', () => {
 });
 
 describe('the count ticker', () => {
-	it('sends at once when quiet, then the largest counts once a tick, and rests after a slow flush', (t) => {
+	it('sends at once when quiet, then the largest counts once a tick, and rests after a slow flush', async (t) => {
 		t.mock.timers.enable({ apis: ['setTimeout'] });
+		function pass(milliseconds: number) {
+			t.mock.timers.tick(milliseconds);
+			return setImmediate();
+		}
 		let now = 0;
 		t.mock.method(performance, 'now', () => now);
 		const sent: Counts[][] = [];
-		const ticker = createCountTicker(2, (batch) => {
+		const ticker = createCountTicker(2, async (batch) => {
 			if (sent.push(batch) === 2) now += 500;
 		});
 		ticker.add(counts('a', 1));
-		t.mock.timers.tick(1);
+		await pass(1);
 		[counts('a', 3), counts('a', 2), counts('b', 1), counts('c', 1)].forEach(ticker.add);
-		t.mock.timers.tick(990);
+		await pass(990);
 		assert.deepEqual(sent, [[counts('a', 1)]]);
-		t.mock.timers.tick(10);
+		await pass(10);
 		assert.deepEqual(sent.slice(1), [[counts('a', 3), counts('b', 1)], [counts('c', 1)]]);
 		ticker.add(counts('a', 4));
-		t.mock.timers.tick(1990);
+		await pass(1990);
 		assert.equal(sent.length, 3);
-		t.mock.timers.tick(10);
+		await pass(10);
 		assert.deepEqual(sent[3], [counts('a', 4)]);
 	});
 });

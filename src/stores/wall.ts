@@ -89,6 +89,12 @@ export function createWallStore(api: Api, archive: Archive): WallStore {
 		} finally {
 			recordings.delete(changes);
 		}
+		closeGap();
+	}
+
+	function closeGap(): void {
+		const { isAtTop, list } = getState();
+		if (isAtTop && list.hasGap && recordings.size === 0) void refresh();
 	}
 
 	/** The first page, and for a reader further down the pages that they have open. */
@@ -169,7 +175,7 @@ export function createWallStore(api: Api, archive: Archive): WallStore {
 				arrivedId: change.type === 'new' ? change.prayer.id : before.arrivedId,
 			});
 			cacheTimer ??= setTimeout(writeCache, change.type === 'counts' ? CACHE_DELAY_MS : 0);
-			if (before.isAtTop && list.hasGap && recordings.size === 0) void refresh();
+			closeGap();
 		},
 		goToTop() {
 			setAtTop(true);

@@ -68,7 +68,12 @@ export function applyChange(list: WallList, change: WallChange, isAtTop: boolean
 	const [prayers, waiting] = [amend(list.prayers, change), amend(list.waiting, change)];
 	return prayers === list.prayers && waiting === list.waiting
 		? list
-		: { ...list, prayers, waiting };
+		: revealIfBare({ ...list, prayers, waiting });
+}
+
+/** With nothing left on show, the reader has no place to keep. */
+function revealIfBare(list: WallList): WallList {
+	return list.prayers.length === 0 ? revealWaiting(list) : list;
 }
 
 export function revealWaiting(list: WallList): WallList {
@@ -95,10 +100,10 @@ export function replaceTop(list: WallList, page: WallPage, isAtTop: boolean): Wa
 	}
 	const beyond =
 		page.nextCursor === null ? [] : list.prayers.filter((prayer) => isNewer(end, prayer));
-	return {
+	return revealIfBare({
 		prayers: [...fresh.filter((prayer) => !isNewer(prayer, head)), ...beyond],
 		waiting: fresh.filter((prayer) => isNewer(prayer, head)),
 		nextCursor: beyond.length > 0 ? list.nextCursor : page.nextCursor,
 		hasGap: beyond.length > 0,
-	};
+	});
 }

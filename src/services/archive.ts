@@ -10,7 +10,7 @@ const FORMAT_PREFIX = `${APP_PREFIX}1.`;
 
 /** One value under one key. */
 export interface Slot<Value> {
-	read(): Promise<Value | null>;
+	read(ifDamaged?: Value): Promise<Value | null>;
 	write(value: Value): Promise<void>;
 }
 
@@ -58,7 +58,10 @@ export function openArchive(storage: KeyValueStorage, signal: AbortSignal): Arch
 	function slot<Value>(name: string, schema: ZodType<Value>): Slot<Value> {
 		const key = FORMAT_PREFIX + name;
 		return {
-			read: async () => parseJson(schema, await storage.getItem(key)),
+			async read(ifDamaged) {
+				const text = await storage.getItem(key);
+				return text === null ? null : (parseJson(schema, text) ?? ifDamaged ?? null);
+			},
 			write: (value) => change(() => storage.setItem(key, JSON.stringify(value))),
 		};
 	}

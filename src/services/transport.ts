@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { ANONYMOUS_HEADERS } from '@/constants/request-headers';
 import { Failure, isFailure } from '@/utils/failure';
 import { parseJson } from '@/utils/parse-json';
@@ -5,6 +7,8 @@ import { type Credentials, ERROR_STATUSES, type ErrorCode, errorSchema } from '@
 import { signRequest } from '@common/signing';
 
 const DEADLINE_MS = 8000;
+const NO_CONTENT = 204;
+const anyAnswerSchema = z.object({});
 
 export interface Call {
 	readonly method: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -62,7 +66,11 @@ export function createTransport(
 						signRequest(signer, { method, path, timestamp, body: json ?? '' })),
 				},
 			});
-			return { isOk: response.ok, text: await response.text() };
+			const text = await response.text();
+			// A sign-in page says 200 too, and must not pass for a deletion that was carried out.
+			const isAnswer =
+				response.status === NO_CONTENT || parseJson(anyAnswerSchema, text) !== null;
+			return { isOk: response.ok && isAnswer, text };
 		} catch (cause) {
 			refuseIfAbandoned();
 			throw new Failure('unreachable', { cause });

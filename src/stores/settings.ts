@@ -17,14 +17,15 @@ export function createSettingsStore(archive: Archive): SettingsStore {
 	const inTurn = createLine();
 	let stored = settingsSchema.parse({});
 	const store = createStore<Settings>(() => stored);
+	const unwritten: Partial<Settings>[] = [];
 
-	async function write(): Promise<void> {
-		const settings = store.getState();
+	async function writeNext(): Promise<void> {
+		const settings = { ...stored, ...unwritten.shift() };
 		try {
 			await slot.write(settings);
 			stored = settings;
 		} catch (error) {
-			store.setState(stored);
+			store.setState(Object.assign({}, stored, ...unwritten));
 			throw error;
 		}
 	}
@@ -32,12 +33,14 @@ export function createSettingsStore(archive: Archive): SettingsStore {
 	return {
 		...store,
 		async load() {
-			stored = (await slot.read()) ?? stored;
+			// The lock may have been on, and its owner can always turn it off.
+			stored = (await slot.read({ ...stored, lockOn: true })) ?? stored;
 			store.setState(stored);
 		},
 		change(changes) {
+			unwritten.push(changes);
 			store.setState(changes);
-			return inTurn(write);
+			return inTurn(writeNext);
 		},
 	};
 }

@@ -33,6 +33,7 @@ export function createAppStore(ports: Ports): AppStore {
 			wipeArchive(ports.storage),
 			ports.notifications.clear(),
 			ports.files.eraseCopies(),
+			ports.lock.setSwitcherCover(false).catch(leaveForNextTime),
 		]);
 		// Last: while the identity is both here and listed for deletion, a launch wipes again.
 		await eraseCredentials(ports.secrets);

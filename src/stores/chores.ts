@@ -54,10 +54,24 @@ export function startChores(stores: Stores, signal: AbortSignal): void {
 		);
 	}
 
+	/** A call can be turned away while the wall stays up, and then no reconnect repeats it. */
+	function sendWhatIsOwed(): void {
+		if (stores.wall.getState().isOffline) return;
+		inBackground(posting.sendWithdrawals());
+		if (deletions.getState().isPending) inBackground(deletions.flush());
+		if (offerings.all().some(({ payment, prayerId }) => payment && prayerId))
+			inBackground(offerings.resume());
+	}
+
 	for (const store of [stores.settings, stores.rhythm, identity]) store.subscribe(reconcile);
-	stores.surroundings.subscribe(({ presence, today }, before) => {
-		if (presence === 'active' && (before.presence !== presence || before.today !== today))
-			handleForeground();
+	identity.subscribe(({ hasChosenLanguage }, before) => {
+		// The store may hold a purchase from before a reinstall or Delete everything.
+		if (hasChosenLanguage && !before.hasChosenLanguage) inBackground(offerings.resume());
+	});
+	stores.surroundings.subscribe(({ now, presence, today }, before) => {
+		if (presence !== 'active') return;
+		if (before.presence !== presence || before.today !== today) handleForeground();
+		else if (before.now !== now) sendWhatIsOwed();
 	});
 	composer.subscribe(({ draft }, before) => {
 		const left =

@@ -26,6 +26,8 @@ export interface Collection<Item> extends Readable<CollectionState<Item>> {
 	/** Shows the records at once, and keeps them in memory even if storing them fails. */
 	hold(...items: readonly Item[]): Promise<void>;
 	remove(id: string): Promise<void>;
+	/** Takes the record out of memory at once, even if removing it from storage fails. */
+	drop(id: string): Promise<void>;
 }
 
 /** A shelf of stored records, mirrored in memory. */
@@ -74,6 +76,11 @@ export function createCollection<Item>(archive: Archive, plan: ShelfPlan<Item>):
 			show(items);
 			store.setState({});
 			return inBatches(items, shelf.write);
+		},
+		drop(id) {
+			byId.delete(id);
+			store.setState({});
+			return shelf.remove(id);
 		},
 		async remove(id) {
 			if (!store.getState().isLoaded) await load();

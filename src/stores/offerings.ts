@@ -58,6 +58,8 @@ export function createOfferingsStore({
 	});
 	// Leaving the store's own sheet resumes the app, which must not race the purchase.
 	const inTurn = createLine();
+	// One that the store fails to finish is sent again, but is news only once.
+	const deliveredIds = new Set<string>();
 
 	function intend(kind: OfferingKind, prayerId: string | null): Offering {
 		return { id: newId(), kind, prayerId, payment: null, createdAt: new Date().toISOString() };
@@ -97,6 +99,7 @@ export function createOfferingsStore({
 			await offerings.hold({ ...offering, prayerId: null });
 			return 'unspent';
 		}
+		deliveredIds.add(id);
 		await billing
 			?.finish({ productId: kind, ...payment })
 			.then(() => offerings.remove(id))
@@ -140,8 +143,9 @@ export function createOfferingsStore({
 			await takeUp(transaction).catch(leaveForNextTime);
 		}
 		for (const offering of offerings.all()) {
+			const isNews = !deliveredIds.has(offering.id);
 			const outcome = await deliver(offering).catch(leaveForNextTime);
-			if (outcome === 'delivered') news.tell('offeringDelivered');
+			if (outcome === 'delivered' && isNews) news.tell('offeringDelivered');
 			if (outcome === 'unspent') news.tell('offeringUnspent');
 		}
 	}

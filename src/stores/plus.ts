@@ -35,13 +35,19 @@ export function createPlusStore(billing: Billing | undefined, settings: Settings
 		shop: billing ? 'loading' : 'absent',
 		products: [],
 	}));
+	let [lastAsked, lastRecorded] = [0, 0];
 
 	function requireBilling(): Billing {
 		if (!billing) throw new Failure('store_unavailable');
 		return billing;
 	}
 
-	async function record({ isActive, expiresAt }: Entitlement): Promise<void> {
+	async function record(answer: Entitlement | Promise<Entitlement>): Promise<void> {
+		const turn = ++lastAsked;
+		const { isActive, expiresAt } = await answer;
+		// A slow answer from before a purchase must not take it away.
+		if (turn < lastRecorded) return;
+		lastRecorded = turn;
 		const known = settings.getState();
 		const theme = isActive ? known.theme : 'aurora';
 		if (
@@ -62,7 +68,7 @@ export function createPlusStore(billing: Billing | undefined, settings: Settings
 	}
 
 	async function checkEntitlement(): Promise<void> {
-		await record((await billing?.entitlement().catch(leaveForNextTime)) ?? lastKnown());
+		await record(billing?.entitlement().catch(lastKnown) ?? lastKnown());
 	}
 
 	async function buy(id: ProductId): Promise<Transaction | null> {
@@ -90,7 +96,9 @@ export function createPlusStore(billing: Billing | undefined, settings: Settings
 			return settings.getState().plusActive;
 		},
 		async restore() {
-			await record(await requireBilling().restore().catch(failAs('store_unavailable')));
+			// Its turn comes after the sign-in, during which a check still finds nothing.
+			const restored = await requireBilling().restore().catch(failAs('store_unavailable'));
+			await record(restored);
 			return settings.getState().plusActive;
 		},
 	};

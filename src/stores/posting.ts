@@ -48,6 +48,11 @@ export function createPostingStore(needs: Needs): PostingStore {
 	});
 	const inTurn = createLine();
 
+	/** All of them each time, since one that a full disk refused is the only trace of a public post. */
+	function storeWithdrawals(...added: readonly string[]): Promise<void> {
+		return withdrawals.hold(...withdrawals.all(), ...added);
+	}
+
 	function sendWithdrawals(): Promise<void> {
 		return inTurn(async () => {
 			for (const id of withdrawals.all()) {
@@ -74,7 +79,7 @@ export function createPostingStore(needs: Needs): PostingStore {
 			},
 		]);
 		// The prayer is safe now, so neither of these may make it look lost.
-		await Promise.allSettled([drafts.remove(id), rhythm.creditPost(new Date(createdAt))]);
+		await Promise.allSettled([drafts.drop(id), rhythm.creditPost(new Date(createdAt))]);
 	}
 
 	async function post(draft: Draft): Promise<void> {
@@ -109,23 +114,31 @@ export function createPostingStore(needs: Needs): PostingStore {
 				drafts.load(),
 				withdrawals.load(),
 			]);
-			// The app stopped between storing an entry and clearing its draft.
-			for (const { id } of drafts.all().filter((draft) => entryIds.includes(draft.id))) {
-				await drafts.remove(id).catch(leaveForNextTime);
+			// The app may have stopped between storing an entry or a withdrawal and updating its draft.
+			for (const draft of drafts.all()) {
+				if (entryIds.includes(draft.id))
+					await drafts.drop(draft.id).catch(leaveForNextTime);
+				else if (draft.attempt && withdrawals.get(draft.attempt.prayerId))
+					await drafts.hold({ ...draft, attempt: null }).catch(leaveForNextTime);
 			}
 		},
 		async keep(draft) {
 			const { attempt } = draft;
-			if (!attempt || (draft.isPublic && cleanText(draft.text) === attempt.text))
-				return drafts.hold(draft);
+			if (!attempt || (draft.isPublic && cleanText(draft.text) === attempt.text)) {
+				await Promise.all([storeWithdrawals(), drafts.hold(draft)]);
+				return;
+			}
 			const stored = Promise.all([
-				withdrawals.hold(attempt.prayerId),
+				storeWithdrawals(attempt.prayerId),
 				drafts.hold({ ...draft, attempt: null }),
 			]);
 			publish({ type: 'removed', id: attempt.prayerId });
 			sendWithdrawals().catch(leaveForNextTime);
 			await stored;
 		},
-		submit: (draft) => (draft.isPublic ? post(draft) : file(draft)),
+		async submit(draft) {
+			await storeWithdrawals();
+			await (draft.isPublic ? post(draft) : file(draft));
+		},
 	};
 }

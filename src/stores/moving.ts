@@ -12,6 +12,7 @@ import type { Credentials } from '@common/contract';
 import type { DeletionsStore } from './deletions';
 import type { IdentityStore } from './identity';
 import type { JournalStore } from './journal';
+import type { NotifyingStore } from './notifying';
 import type { OwnPrayersStore } from './own-prayers';
 import type { PrayingStore } from './praying';
 import type { RhythmStore } from './rhythm';
@@ -42,6 +43,7 @@ interface Needs {
 	readonly deletions: DeletionsStore;
 	readonly identity: IdentityStore;
 	readonly journal: JournalStore;
+	readonly notifying: NotifyingStore;
 	readonly praying: PrayingStore;
 	readonly rhythm: RhythmStore;
 	readonly safety: SafetyStore;
@@ -128,7 +130,10 @@ export function createMovingStore(needs: Needs): MovingStore {
 			]);
 			const verdict = await settleIdentity(belongings.credentials);
 			await unpack(belongings, verdict === 'adopted', onProgress);
-			needs.ownPrayers.sync().catch(leaveForNextTime);
+			needs.ownPrayers.takeOver().catch(leaveForNextTime);
+			// The permission does not move, and iOS lists no switch for it until the app has asked.
+			if (belongings.settings.reminderOn)
+				needs.notifying.askPermission().catch(leaveForNextTime);
 			return { entryCount: belongings.entries.length, verdict };
 		},
 	};

@@ -22,6 +22,8 @@ const NOTICE_INTERVAL_MS = 3_600_000;
 /** How the user's public prayers stand on the server, and which notices they have been shown. */
 export interface OwnPrayersStore extends Collection<Standing> {
 	sync(): Promise<void>;
+	/** Syncs without telling of notices, which another phone has shown. */
+	takeOver(): Promise<void>;
 	apply(change: WallChange): void;
 }
 
@@ -66,15 +68,15 @@ export function createOwnPrayersStore({
 		return true;
 	}
 
-	function reconcile(prayer: OwnPrayer): Standing {
+	function reconcile(prayer: OwnPrayer, isQuiet: boolean): Standing {
 		const known = own.get(prayer.id);
 		const standing = { ...raiseCounts(prayer, known ?? prayer), toldAt: known?.toldAt ?? null };
 		if (!isUntold(standing, prayer.notifiedAt)) return standing;
-		news.tell('prayedForYou');
+		if (!isQuiet) news.tell('prayedForYou');
 		return { ...standing, toldAt: prayer.notifiedAt };
 	}
 
-	async function fetchStandings(): Promise<void> {
+	async function fetchStandings(isQuiet: boolean): Promise<void> {
 		queuedSync = undefined;
 		await own.load();
 		const gone = new Set(own.getState().byId.keys());
@@ -82,13 +84,13 @@ export function createOwnPrayersStore({
 		shown?.forEach(claim);
 		for (const { id } of prayers) gone.delete(id);
 		const changed = prayers
-			.map(reconcile)
+			.map((prayer) => reconcile(prayer, isQuiet))
 			.filter((standing) => !shallow(standing, own.get(standing.id)));
 		await own.hold(...changed);
 		for (const id of gone) await own.remove(id);
 	}
 
-	const sync = (): Promise<void> => (queuedSync ??= inTurn(fetchStandings));
+	const sync = (): Promise<void> => (queuedSync ??= inTurn(() => fetchStandings(false)));
 
 	function syncAfter(delay: number): void {
 		if (timers.has(delay)) return;
@@ -125,6 +127,7 @@ export function createOwnPrayersStore({
 	return {
 		...own,
 		sync,
+		takeOver: () => inTurn(() => fetchStandings(true)),
 		apply(change) {
 			if (change.type === 'new') hearNew(change.prayer);
 			else if (change.type === 'counts') change.counts.forEach(hearCounts);

@@ -79,6 +79,7 @@ export function createStores(ports: Ports, deletions: DeletionsStore, signal: Ab
 
 	const wall: WallStore = createWallStore(api, archive);
 	const lock = createLockStore({ ...needs, port: ports.lock });
+	const notifying = createNotifyingStore(needs);
 	const plus = createPlusStore(billing, base.settings);
 	const posting = createPostingStore(needs);
 	const praying = createPrayingStore({ ...needs, pulse });
@@ -89,14 +90,14 @@ export function createStores(ports: Ports, deletions: DeletionsStore, signal: Ab
 		...base,
 		wall,
 		lock,
+		notifying,
 		plus,
 		posting,
 		praying,
 		ownPrayers,
 		quietTime,
 		composer: createComposerStore(posting, lock, newId),
-		moving: createMovingStore({ ...needs, praying, ownPrayers }),
-		notifying: createNotifyingStore(needs),
+		moving: createMovingStore({ ...needs, notifying, praying, ownPrayers }),
 		offerings: createOfferingsStore({ ...needs, billing, plus }),
 	};
 }

@@ -73,7 +73,10 @@ export function exportJournal(
 	format: ExportFormat,
 	reader: Reader,
 ): OutgoingFile {
-	const sorted = [...entries].sort(newestFirst);
+	// A reopened entry keeps its note out of sight, so its writer would not expect it in the file.
+	const sorted = entries
+		.map((entry) => (entry.answered ? entry : { ...entry, answerNote: null }))
+		.sort(newestFirst);
 	const name = `${translator(reader.language)('export.fileName')}-${toDateKey(new Date())}.${format}`;
 	return format === 'csv'
 		? { name, mimeType: 'text/csv', contents: toCsv(sorted, reader) }

@@ -18,9 +18,11 @@ export function createOfferRanker(): OfferRanker {
 
 	return (candidates) => {
 		const offers = candidates
-			.map((candidate) => ({
-				...candidate,
-				bestPlace: bestPlaces.get(candidate.id) ?? NOT_OFFERED,
+			.map(({ id, prayCount, isOtherLanguage }) => ({
+				id,
+				prayCount,
+				isOtherLanguage,
+				bestPlace: bestPlaces.get(id) ?? NOT_OFFERED,
 				lot: Math.random(),
 			}))
 			.sort(

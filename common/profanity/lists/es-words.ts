@@ -11,8 +11,8 @@ const AR_E = '{e,es,emos,eis,en,ense,ese}';
 export const ES_WORDS: WordList = {
 	vulgar: [
 		// Everywhere
-		`put${NOUN} put${SMALL_OR_BIG} put{ona,onas,ones} put{x,xs,ada,adas,iza,izas,erio,eria,erias,iclub,anga}
-		put{er,añer,ic}${NOUN} pute${AR_A} pute{en,es} {re,recontra,requete}put{a,o,as,os,isima}
+		`put${NOUN} put${SMALL_OR_BIG} put${ON} put{x,xs,ada,adas,iza,izas,erio,eria,erias,iclub,anga}
+		put{er,añer,ic}${NOUN} pute${AR_A} pute{en,es} pute{ar,ando,en}${PRONOUN} {re,recontra,requete}put{a,o,as,os,isima}
 		emput${AR_A} emputecid${NOUN} puta{madre,mare}
 		{hijo,hija,hijos,hijas}{,de,e}puta{,s} {hijue,jue,hijoe,ijue,hije,hide,jo,triplehijue}put{a,as,o,ica}
 		hijaputez hijoputez mierd{a,as,ero,era,eros,eras,on,ecilla,aseca} mierd${SMALL_OR_BIG}

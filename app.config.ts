@@ -50,7 +50,8 @@ const config: ExpoConfig = {
 	},
 	web: { favicon: './assets/images/favicon.png', themeColor: NIGHT },
 	plugins: [
-		'expo-router',
+		// The router's own list of routes is no screen of Vela's.
+		['expo-router', { sitemap: false }],
 		// Its backup rules also keep the journal out of Android's phone-to-phone transfer.
 		'expo-secure-store',
 		['expo-local-authentication', { faceIDPermission: english.ios.NSFaceIDUsageDescription }],

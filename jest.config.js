@@ -4,7 +4,6 @@ const UNCOMPILED = [
 	'@gorhom',
 	'@noble',
 	'@react-native',
-	'@scure',
 	'expo',
 	'heroui-native',
 	'lucide-react-native',

@@ -4,7 +4,7 @@ import type { Ports } from '@/ports';
 import { phoneCryptography } from '@/services/phone/cryptography';
 import { createSocketWall } from '@/services/socket-wall';
 
-import { devApiUrl } from './api-url';
+import { DEV_CONTACT_EMAIL, devApiUrl } from './addresses';
 import { createApprovingBilling } from './stand-ins/billing';
 import { browserDevice } from './stand-ins/browser-device';
 import { browserFiles } from './stand-ins/browser-files';
@@ -18,6 +18,7 @@ export function createBrowserPorts(): Ports {
 	const apiUrl = localStorage.getItem('dev.apiUrl') ?? devApiUrl(location.hostname);
 	const ports: Ports = {
 		apiUrl,
+		contactEmail: DEV_CONTACT_EMAIL,
 		storage: AsyncStorage,
 		secrets: browserSecrets,
 		cryptography: phoneCryptography,

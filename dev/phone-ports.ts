@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import type { Ports } from '@/ports';
 import { createPhonePorts } from '@/services/phone';
 
-import { devApiUrl } from './api-url';
+import { DEV_CONTACT_EMAIL, devApiUrl } from './addresses';
 import { createApprovingBilling } from './stand-ins/billing';
 import { phoneTray } from './stand-ins/phone-tray';
 import { createRelayPush } from './stand-ins/push';
@@ -14,6 +14,7 @@ export function createDevPhonePorts(): Ports {
 	const ports = createPhonePorts(devApiUrl(hostname));
 	return {
 		...ports,
+		contactEmail: DEV_CONTACT_EMAIL,
 		billing: createApprovingBilling(ports.storage, ports.cryptography.randomUuid),
 		push: createRelayPush(ports, phoneTray),
 	};

@@ -25,8 +25,7 @@ export async function exportPreview(): Promise<string> {
 		'dist',
 		'dev',
 	];
-	const env = { ...process.env, EXPO_PUBLIC_CONTACT_EMAIL: 'operator@example.org' };
-	await promisify(execFile)(process.execPath, command, { cwd: ROOT, env });
+	await promisify(execFile)(process.execPath, command, { cwd: ROOT });
 	return join(ROOT, 'dev', 'dist');
 }
 

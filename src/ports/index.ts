@@ -13,6 +13,8 @@ import type { KeyValueStorage } from './storage';
 export interface Ports {
 	/** The server's address, with no slash at the end. */
 	readonly apiUrl: string;
+	/** The operator's address. */
+	readonly contactEmail?: string;
 	readonly storage: KeyValueStorage;
 	readonly secrets: Secrets;
 	readonly cryptography: Cryptography;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { CONTACT_EMAIL } from '@/config';
 import type { Ports } from '@/ports';
 import { createSocketWall } from '@/services/socket-wall';
 
@@ -14,6 +15,7 @@ import { phoneSecrets } from './secrets';
 export function createPhonePorts(apiUrl: string): Ports {
 	return {
 		apiUrl,
+		contactEmail: CONTACT_EMAIL ?? undefined,
 		storage: AsyncStorage,
 		secrets: phoneSecrets,
 		cryptography: phoneCryptography,

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useOpenUrl } from '@/components/frame/use-open-url';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
-import { CONTACT_EMAIL } from '@/config';
+import { useStores } from '@/hooks/use-stores';
 
 export function AboutRows(): ReactElement {
 	const { t } = useTranslation();
+	const { contactEmail } = useStores().ports;
 	const openUrl = useOpenUrl();
 
 	return (
@@ -21,12 +22,12 @@ export function AboutRows(): ReactElement {
 					onPress={() => router.navigate(`/about/${topic}`)}
 				/>
 			))}
-			{CONTACT_EMAIL !== null && (
+			{contactEmail !== undefined && (
 				<Row
 					icon="mail"
 					label={t('settings.contact')}
-					detail={CONTACT_EMAIL}
-					onPress={() => openUrl(`mailto:${CONTACT_EMAIL}`)}
+					detail={contactEmail}
+					onPress={() => openUrl(`mailto:${contactEmail}`)}
 				/>
 			)}
 		</RowGroup>

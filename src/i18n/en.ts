@@ -33,7 +33,7 @@ export const en = {
 		empty: 'No prayers yet. Be the first.',
 		allSetAside: 'Nothing to show for now.',
 		allSetAsideDetail: 'What you hid, blocked or reported is listed in Settings.',
-		offline: 'You’re offline. The wall will catch up when you reconnect.',
+		offline: 'You’re offline. Reconnecting…',
 		newPrayers: 'New prayers',
 		write: 'Write a prayer',
 		offlineEmpty: 'You can still write in your journal.',

@@ -34,7 +34,7 @@ export const es: Messages = {
 		empty: 'Aún no hay oraciones. Escribe la primera.',
 		allSetAside: 'Nada que mostrar por ahora.',
 		allSetAsideDetail: 'Lo que ocultaste, bloqueaste o denunciaste está en Ajustes.',
-		offline: 'No hay conexión. El muro se pondrá al día cuando vuelva.',
+		offline: 'Sin conexión. Reconectando…',
 		newPrayers: 'Nuevas oraciones',
 		write: 'Escribir una oración',
 		offlineEmpty: 'Aún puedes escribir en tu diario.',

@@ -35,7 +35,7 @@ export const fr: Messages = {
 		allSetAside: 'Rien à afficher pour l’instant.',
 		allSetAsideDetail:
 			'Ce que vous avez masqué, bloqué ou signalé se trouve dans les Réglages.',
-		offline: 'Vous êtes hors ligne. Le mur se mettra à jour au retour de la connexion.',
+		offline: 'Hors ligne. Reconnexion…',
 		newPrayers: 'Nouvelles prières',
 		write: 'Écrire une prière',
 		offlineEmpty: 'Vous pouvez toujours écrire dans votre journal.',
@@ -183,9 +183,9 @@ export const fr: Messages = {
 		answerTitle: 'Exaucée',
 		note: 'Note (facultative)',
 		notePlaceholder: 'Que s’est-il passé ? Ajoutez une note si vous le souhaitez.',
-		discardTitle: 'Abandonner vos modifications ?',
+		discardTitle: 'Quitter sans enregistrer ?',
 		discardDetail: 'L’entrée restera telle qu’elle était.',
-		discard: 'Abandonner',
+		discard: 'Quitter',
 	},
 	export: {
 		title: 'Exporter',

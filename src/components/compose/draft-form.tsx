@@ -7,6 +7,7 @@ import { CareCard } from '@/components/care/care-card';
 import { DraftFootnote, OtherDraftNote, VisibilityChoice } from '@/components/compose/draft-parts';
 import { goBack, goToWall } from '@/components/frame/navigation';
 import { Page } from '@/components/layout/page';
+import { IconButton } from '@/components/ui/icon-button';
 import { Note } from '@/components/ui/note';
 import { PillButton } from '@/components/ui/pill-button';
 import { PrayerField } from '@/components/ui/prayer-field';
@@ -33,35 +34,43 @@ export function DraftForm({ draft }: { readonly draft: Draft }): ReactElement {
 	} = useDraftReview(draft);
 	const obstacle = complaint ?? (word === null ? null : t('compose.rephraseWord', { word }));
 	const message = obstacle ?? (error === null ? null : explainFailure(t, error));
+	const help = {
+		label: t('care.helplines'),
+		onPress: (): void => router.navigate('/about/helplines'),
+	};
 
 	async function handleSubmit(): Promise<void> {
 		const destination = await composer.submit();
-		if (!navigation.isFocused()) {
-			// The writer left while it was being sent.
-			const failure = destination === null && explainFailure(t, composer.getState().error);
-			toast({
-				message: failure || t(draft.isPublic ? 'compose.posted' : 'compose.saved'),
-				isError: Boolean(failure),
-			});
-		} else if (destination === 'journal') {
-			router.dismissTo('/journal');
-		} else if (destination === 'wall') {
-			goToWall();
-			wall.goToTop();
+		const hasLeft = !navigation.isFocused();
+		if (destination === null) {
+			if (hasLeft)
+				toast({ message: explainFailure(t, composer.getState().error), isError: true });
+			return;
 		}
+		// The keyboard may have hidden the card all along.
+		if (needsCare) toast({ message: t('care.title'), icon: 'worried', action: help });
+		else if (hasLeft)
+			toast({ message: t(draft.isPublic ? 'compose.posted' : 'compose.saved') });
+		if (hasLeft) return;
+		if (destination === 'journal') return router.dismissTo('/journal');
+		goToWall();
+		wall.goToTop();
 	}
 
-	const submit = (
-		<PillButton
-			label={t(draft.isPublic ? 'compose.post' : 'common.save')}
-			isDisabled={isEmpty || isBlocked || obstacle !== null}
-			isPending={isSending}
-			onPress={handleSubmit}
-		/>
+	const actions = (
+		<>
+			{needsCare && <IconButton icon="help" {...help} />}
+			<PillButton
+				label={t(draft.isPublic ? 'compose.post' : 'common.save')}
+				isDisabled={isEmpty || isBlocked || obstacle !== null}
+				isPending={isSending}
+				onPress={handleSubmit}
+			/>
+		</>
 	);
 
 	return (
-		<Page title={t('wall.compose')} backIcon="close" onBack={goBack} actions={submit}>
+		<Page title={t('wall.compose')} backIcon="close" onBack={goBack} actions={actions}>
 			<VisibilityChoice isPublic={draft.isPublic} />
 			<PrayerField
 				label={t('compose.field')}

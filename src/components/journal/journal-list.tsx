@@ -5,7 +5,7 @@ import { FlatList, type ListRenderItem, View, type ViewToken } from 'react-nativ
 import { JournalFoot } from '@/components/journal/journal-ends';
 import { JournalItem } from '@/components/journal/journal-item';
 import { MonthStrip } from '@/components/journal/month-strip';
-import { AppText } from '@/components/ui/app-text';
+import { GroupLabel } from '@/components/ui/group-label';
 import { TextLink } from '@/components/ui/text-link';
 import { useDates } from '@/hooks/use-dates';
 import type { JournalEntry } from '@/types/records';
@@ -98,9 +98,5 @@ export function JournalList({ view, rows, onMore }: JournalListProps): ReactElem
 }
 
 function MonthHeading({ month }: { readonly month: string }): ReactElement {
-	return (
-		<AppText variant="label" role="heading" aria-level={2} className="px-1 pt-2 text-soft">
-			{useDates().format(month, 'month')}
-		</AppText>
-	);
+	return <GroupLabel>{useDates().format(month, 'month')}</GroupLabel>;
 }

@@ -46,22 +46,29 @@ export function MonthStrip({ months, current, onChoose }: MonthStripProps): Reac
 	}, [current]);
 
 	return (
-		<ScrollView
-			ref={strip}
-			horizontal
-			showsHorizontalScrollIndicator={false}
-			keyboardShouldPersistTaps="handled"
-			className="shrink-0 grow-0"
-			contentContainerClassName="gap-2 px-4 py-2"
-		>
-			{months.map((month) => (
-				<View
-					key={month}
-					onLayout={({ nativeEvent }) => offsets.current.set(month, nativeEvent.layout.x)}
-				>
-					<MonthChip month={month} isSelected={month === current} onChoose={onChoose} />
-				</View>
-			))}
-		</ScrollView>
+		<View>
+			<ScrollView
+				ref={strip}
+				horizontal
+				showsHorizontalScrollIndicator={false}
+				keyboardShouldPersistTaps="handled"
+				contentContainerClassName="gap-2 px-4 py-2"
+			>
+				{months.map((month) => (
+					<View
+						key={month}
+						onLayout={({ nativeEvent }) =>
+							offsets.current.set(month, nativeEvent.layout.x)
+						}
+					>
+						<MonthChip
+							month={month}
+							isSelected={month === current}
+							onChoose={onChoose}
+						/>
+					</View>
+				))}
+			</ScrollView>
+		</View>
 	);
 }

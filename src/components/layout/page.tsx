@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 
 import { BlurHeader } from './blur-header';
 import { Column } from './column';
+import { watchTop } from './watch-top';
 
 const USUAL_ROW_HEIGHT = 60;
 
@@ -18,6 +19,8 @@ interface PageProps {
 	readonly actions?: ReactNode;
 	/** False for children that scroll themselves: they fill the rest of the page, with no gutter. */
 	readonly isScrolling?: boolean;
+	/** When it changes, the page goes back to its top. */
+	readonly contentKey?: string;
 	readonly children: ReactNode;
 }
 
@@ -27,18 +30,24 @@ export function Page({
 	backIcon = 'back',
 	actions,
 	isScrolling = true,
+	contentKey,
 	children,
 }: PageProps): ReactElement {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const [rowHeight, setRowHeight] = useState(USUAL_ROW_HEIGHT);
 	const [isRaised, setIsRaised] = useState(false);
+	const scroller = useRef<ScrollView>(null);
 	const paddingTop = insets.top + rowHeight;
 	const heading = title !== undefined && (
 		<AppText variant="page" className={isScrolling ? 'px-1 pb-1' : 'px-5 pb-4'}>
 			{title}
 		</AppText>
 	);
+
+	useEffect(() => {
+		scroller.current?.scrollTo({ y: 0, animated: false });
+	}, [contentKey]);
 
 	return (
 		<KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -58,8 +67,8 @@ export function Page({
 					// Lets a keyboard scroll a page that has no control in it.
 					tabIndex={Platform.OS === 'web' ? 0 : undefined}
 					keyboardShouldPersistTaps="handled"
-					scrollEventThrottle={32}
-					onScroll={({ nativeEvent }) => setIsRaised(nativeEvent.contentOffset.y > 4)}
+					{...watchTop((isAtTop) => setIsRaised(!isAtTop))}
+					ref={scroller}
 					className="focus-inside"
 					contentContainerClassName="grow"
 				>

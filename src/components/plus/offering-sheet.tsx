@@ -46,11 +46,8 @@ function OfferingForm({ prayerId, firstChoice }: OfferingFormProps): ReactElemen
 
 	async function give(kind: OfferingKind): Promise<void> {
 		const outcome = await offerings.give(prayerId, kind);
-		toast({
-			message: t(outcome === 'pending' ? 'plus.pending' : `offering.${outcome}`),
-			icon: ICONS[kind],
-		});
-		close();
+		const message = t(outcome === 'pending' ? 'plus.pending' : `offering.${outcome}`);
+		close(() => toast({ message, icon: ICONS[kind] }));
 	}
 
 	return (

@@ -45,7 +45,7 @@ export function QuietTimePage(): ReactElement {
 	);
 
 	return (
-		<Page backIcon="close" onBack={goBack} actions={actions}>
+		<Page backIcon="close" onBack={goBack} actions={actions} contentKey={prayer?.id}>
 			{prayer ? <QuietPrayer prayer={prayer} /> : <QuietEnding />}
 			{menu && <PrayerMenu {...menu} onChange={setMenu} />}
 		</Page>

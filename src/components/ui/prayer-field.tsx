@@ -3,6 +3,7 @@ import { Platform, Text, TextInput, type TextInputProps, View } from 'react-nati
 import { cn } from 'tailwind-variants';
 
 import { useColor } from '@/hooks/ui/use-color';
+import { useIsTyping } from '@/hooks/ui/use-is-typing';
 
 import { AppText } from './app-text';
 import { Glass } from './glass';
@@ -34,6 +35,7 @@ export function PrayerField({
 	isReadOnly,
 	...props
 }: PrayerFieldProps): ReactElement {
+	const isTyping = useIsTyping();
 	const words = highlightWords(value, highlights);
 	const inputProps: TextInputProps = {
 		...props,
@@ -71,7 +73,8 @@ export function PrayerField({
 					{...inputProps}
 					cursorColorClassName="accent-candle"
 					selectionColorClassName="ios:accent-candle android:accent-unlit"
-					className={WRITING}
+					// Leaves room above the keyboard for the notes beneath the field.
+					className={cn(WRITING, isTyping && 'min-h-24 xs:min-h-28')}
 				>
 					<Text>{words}</Text>
 				</TextInput>

@@ -2,8 +2,8 @@ import { ListGroup } from 'heroui-native/list-group';
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './app-text';
 import { useGlassClass } from './glass';
+import { GroupLabel } from './group-label';
 
 export const IsGroupedContext = createContext(false);
 
@@ -15,16 +15,7 @@ interface RowGroupProps {
 export function RowGroup({ label, children }: RowGroupProps): ReactElement {
 	return (
 		<View className="gap-2">
-			{label !== undefined && (
-				<AppText
-					variant="label"
-					role="heading"
-					aria-level={2}
-					className="px-1 pt-2 text-soft"
-				>
-					{label}
-				</AppText>
-			)}
+			{label !== undefined && <GroupLabel>{label}</GroupLabel>}
 			<ListGroup variant="transparent" className={useGlassClass()}>
 				{/* Each row draws a line above itself, wherever it is nested; the first is clipped. */}
 				<View className="overflow-hidden">

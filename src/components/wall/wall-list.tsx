@@ -3,13 +3,13 @@ import { FlatList, type ListRenderItem, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { watchTop } from '@/components/layout/watch-top';
 import type { OpenMenu } from '@/components/prayer/prayer-menu';
 import { WallCard } from '@/components/wall/wall-card';
 import { BareWall, WallFoot } from '@/components/wall/wall-ends';
 import { useColor } from '@/hooks/ui/use-color';
 import { useStores } from '@/hooks/use-stores';
 
-const TOP_SLACK = 8;
 const KEEP_PLACE = { minIndexForVisible: 0 };
 
 interface WallListProps {
@@ -51,8 +51,7 @@ export function WallList({ ids, headerHeight, onMore }: WallListProps): ReactEle
 			initialNumToRender={5}
 			windowSize={7}
 			maintainVisibleContentPosition={isAtTop ? undefined : KEEP_PLACE}
-			onScroll={({ nativeEvent }) => wall.setAtTop(nativeEvent.contentOffset.y <= TOP_SLACK)}
-			scrollEventThrottle={32}
+			{...watchTop(wall.setAtTop)}
 			onEndReached={wall.loadMore}
 			onEndReachedThreshold={3}
 			ListEmptyComponent={BareWall}

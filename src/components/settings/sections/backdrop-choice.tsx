@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 
 import { useAttempt } from '@/components/frame/use-task';
 import { PaywallSheet } from '@/components/plus/paywall-sheet';
-import { AppText } from '@/components/ui/app-text';
 import { BackdropSwatch } from '@/components/ui/backdrop-swatch';
+import { GroupLabel } from '@/components/ui/group-label';
 import { type Backdrop, BACKDROPS } from '@/constants/backdrops';
 import { useStores } from '@/hooks/use-stores';
 
@@ -21,9 +21,7 @@ export function BackdropChoice(): ReactElement {
 
 	return (
 		<View className="gap-2">
-			<AppText variant="label" role="heading" aria-level={2} className="px-1 pt-2 text-soft">
-				{t('settings.backdrop')}
-			</AppText>
+			<GroupLabel>{t('settings.backdrop')}</GroupLabel>
 			<View
 				role="radiogroup"
 				aria-label={t('settings.backdrop')}

@@ -1,0 +1,16 @@
+import type { ScrollViewProps } from 'react-native';
+
+const SLACK = 6;
+
+/** Props that have a scrolling view say whether it is at its top. */
+export function watchTop(
+	listener: (isAtTop: boolean) => void,
+): Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
+	return {
+		scrollEventThrottle: 32,
+		onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+			// In a browser, a screen that another has just covered measures zero.
+			if (layoutMeasurement.height > 0) listener(contentOffset.y <= SLACK);
+		},
+	};
+}

@@ -54,3 +54,13 @@ export function storedIdentity({ anonId, secret }: Credentials, language: Langua
 export const STORED_PLUS = {
 	'dev.billing.entitlement': JSON.stringify({ expiresAt: '2099-03-14T12:00:00.000Z' }),
 };
+
+/** Spread evenly over the five years from 2022 to 2026. */
+export function makeYearsOfEntries(count: number): JournalEntry[] {
+	const [start, end] = [Date.UTC(2022, 0, 1), Date.UTC(2027, 0, 1)];
+	return Array.from({ length: count }, (_, index) =>
+		makeEntry(`Entry ${index}. Give me patience for today, and rest tonight.`, {
+			createdAt: new Date(start + ((end - start) * index) / count).toISOString(),
+		}),
+	);
+}

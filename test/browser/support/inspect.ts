@@ -64,6 +64,11 @@ export function findLayoutFaults(page: Page): Promise<string[]> {
 				faults.push(`small target: ${control.ariaLabel ?? control.textContent}`);
 			}
 		}
+		for (const node of document.querySelectorAll('#root div')) {
+			const isStrip = getComputedStyle(node).overflowX === 'auto';
+			if (isStrip && node.scrollHeight > node.clientHeight + 1)
+				faults.push(`squashed: ${node.textContent}`);
+		}
 		return faults;
 	});
 }

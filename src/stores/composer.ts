@@ -19,7 +19,8 @@ interface ComposerState {
 }
 
 export interface ComposerStore extends Readable<ComposerState> {
-	open(): void;
+	/** Brings back the last draft, or starts one that is Public unless `isPublic` is false. */
+	open(isPublic?: boolean): void;
 	close(): void;
 	change(changes: Partial<Pick<Draft, 'text' | 'isPublic'>>): void;
 	/** Swaps in the other draft, unlocking first if need be. */
@@ -81,7 +82,7 @@ export function createComposerStore(
 
 	return {
 		...store,
-		open: () => show(others(undefined).find(isReadable) ?? blank(true)),
+		open: (isPublic = true) => show(others(undefined).find(isReadable) ?? blank(isPublic)),
 		close: () => show(null),
 		change(changes) {
 			const { draft, isSending } = getState();

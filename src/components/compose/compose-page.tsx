@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,11 +8,13 @@ import { useStores } from '@/hooks/use-stores';
 export function ComposePage(): ReactElement | null {
 	const { composer } = useStores();
 	const draft = useStore(composer, (state) => state.draft);
+	// Someone who was invited to write in their journal must not start out on the wall.
+	const isForJournal = useLocalSearchParams().to === 'journal';
 
 	useLayoutEffect(() => {
-		composer.open();
+		composer.open(!isForJournal);
 		return composer.close;
-	}, [composer]);
+	}, [composer, isForJournal]);
 
 	return draft && <DraftForm draft={draft} />;
 }

@@ -48,3 +48,9 @@ export function groupByMonth(entries: readonly JournalEntry[]): readonly Journal
 		return { entry, month, isFirstOfMonth };
 	});
 }
+
+/** The rows from that month back, or all of them if none is that old. */
+export function rowsFromMonth(rows: readonly JournalRow[], month: string): readonly JournalRow[] {
+	const first = rows.findIndex((row) => row.month <= month);
+	return first > 0 ? rows.slice(first) : rows;
+}

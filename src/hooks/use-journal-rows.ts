@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import {
@@ -11,9 +11,8 @@ import { newestFirst } from '@/utils/newest-first';
 
 import { useStores } from './use-stores';
 
-export function useJournalRows(filter: JournalFilter, typed: string): readonly JournalRow[] {
+export function useJournalRows(filter: JournalFilter, query: string): readonly JournalRow[] {
 	const entries = useStore(useStores().journal.entries);
-	const query = useDeferredValue(typed);
 	const sorted = useMemo(() => [...entries.byId.values()].sort(newestFirst), [entries]);
 	return useMemo(
 		() => groupByMonth(searchJournal(sorted, filter, query)),

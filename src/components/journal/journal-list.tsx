@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem, View, type ViewToken } from 'react-native';
 
@@ -9,7 +9,7 @@ import { GroupLabel } from '@/components/ui/group-label';
 import { TextLink } from '@/components/ui/text-link';
 import { useDates } from '@/hooks/use-dates';
 import type { JournalEntry } from '@/types/records';
-import type { JournalRow } from '@/utils/journal-view';
+import { type JournalRow, rowsFromMonth } from '@/utils/journal-view';
 
 interface JournalListProps {
 	/** Names the filter and the search. Another one starts from the newest entry again. */
@@ -19,26 +19,25 @@ interface JournalListProps {
 }
 
 /** A jump starts the list at that month, so it costs the same however far back the month is. */
-export function JournalList({ view, rows, onMore }: JournalListProps): ReactElement {
+export const JournalList = memo(function JournalList({
+	view,
+	rows,
+	onMore,
+}: JournalListProps): ReactElement {
 	const { t } = useTranslation();
-	const [jump, setJump] = useState({ view, month: '', count: 0 });
+	const firstId = rows[0]?.entry.id;
+	const [jump, setJump] = useState({ view, firstId, month: '', count: 0 });
 	const [monthInView, setMonthInView] = useState('');
-	if (jump.view !== view)
-		setJump({ view, month: '', count: jump.count + Number(jump.month !== '') });
+	if (jump.view !== view) {
+		// A new list draws its first few rows at once, where the old one would redraw all it holds.
+		const isNewList = jump.month !== '' || jump.firstId !== firstId;
+		setJump({ view, firstId, month: '', count: jump.count + Number(isNewList) });
+	}
 	const months = useMemo(
 		() => rows.filter((row) => row.isFirstOfMonth).map((row) => row.month),
 		[rows],
 	);
-	const shown = useMemo(
-		() =>
-			rows.slice(
-				Math.max(
-					0,
-					rows.findIndex(({ month }) => month <= jump.month),
-				),
-			),
-		[rows, jump],
-	);
+	const shown = useMemo(() => rowsFromMonth(rows, jump.month), [rows, jump.month]);
 	const firstMonth = shown[0]?.month ?? '';
 	const laterMonth = months[months.indexOf(firstMonth) - 1];
 
@@ -76,6 +75,7 @@ export function JournalList({ view, rows, onMore }: JournalListProps): ReactElem
 				keyExtractor={({ entry }) => entry.id}
 				renderItem={renderRow}
 				initialNumToRender={5}
+				maxToRenderPerBatch={5}
 				windowSize={7}
 				onViewableItemsChanged={handleView}
 				keyboardShouldPersistTaps="handled"
@@ -95,7 +95,7 @@ export function JournalList({ view, rows, onMore }: JournalListProps): ReactElem
 			/>
 		</>
 	);
-}
+});
 
 function MonthHeading({ month }: { readonly month: string }): ReactElement {
 	return <GroupLabel>{useDates().format(month, 'month')}</GroupLabel>;

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -26,11 +26,12 @@ export function JournalPage(): ReactElement {
 	const [filter, setFilter] = useState<JournalFilter>('all');
 	const [query, setQuery] = useState<string | null>(null);
 	const [menu, setMenu] = useState<OpenJournalMenu | null>(null);
-	const rows = useJournalRows(filter, query ?? '');
+	const sought = useDeferredValue(query ?? '');
+	const rows = useJournalRows(filter, sought);
 	const handleMore = useCallback((entry: JournalEntry) => setMenu({ entry }), []);
 	const hasEntries = byId.size > 0;
 	const isSearching = query !== null;
-	const whyBare = query?.trim() ? 'noMatch' : WHY_BARE[hasEntries ? filter : 'all'];
+	const whyBare = sought.trim() ? 'noMatch' : WHY_BARE[hasEntries ? filter : 'all'];
 
 	const actions = (
 		<>
@@ -78,7 +79,7 @@ export function JournalPage(): ReactElement {
 			{!isLoaded && <Loading />}
 			{isLoaded && rows.length === 0 && <BareJournal reason={whyBare} />}
 			{isLoaded && rows.length > 0 && (
-				<JournalList view={`${filter} ${query}`} rows={rows} onMore={handleMore} />
+				<JournalList view={`${filter} ${sought}`} rows={rows} onMore={handleMore} />
 			)}
 			{menu && <JournalMenu {...menu} onChange={setMenu} />}
 		</Page>

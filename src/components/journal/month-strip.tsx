@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
@@ -6,6 +6,8 @@ import { useDates } from '@/hooks/use-dates';
 
 /** Keeps the month before the chosen one in sight. */
 const LEAD_IN = 120;
+/** Enough to fill the strip. Years of older months follow once the entries are drawn. */
+const FIRST_DRAWN = 6;
 
 interface MonthChipProps {
 	readonly month: string;
@@ -37,6 +39,7 @@ interface MonthStripProps {
 export function MonthStrip({ months, current, onChoose }: MonthStripProps): ReactElement {
 	const strip = useRef<ScrollView>(null);
 	const offsets = useRef(new Map<string, number>());
+	const isWhole = useDeferredValue(true, false);
 
 	useEffect(() => {
 		strip.current?.scrollTo({
@@ -54,7 +57,7 @@ export function MonthStrip({ months, current, onChoose }: MonthStripProps): Reac
 				keyboardShouldPersistTaps="handled"
 				contentContainerClassName="gap-2 px-4 py-2"
 			>
-				{months.map((month) => (
+				{(isWhole ? months : months.slice(0, FIRST_DRAWN)).map((month) => (
 					<View
 						key={month}
 						onLayout={({ nativeEvent }) =>

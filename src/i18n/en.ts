@@ -25,7 +25,7 @@ export const en = {
 	welcome: {
 		tagline: 'Pray for strangers. Be prayed for.\nNo account, no name.',
 		deletionPending:
-			'Everything is gone from this phone. Deletion will finish once you are online.',
+			'Everything is gone from this phone. Deletion will finish once you are online. Keep Vela installed, and open it then.',
 	},
 	wall: {
 		compose: 'New prayer',
@@ -59,6 +59,7 @@ export const en = {
 		deleteTitle: 'Delete this prayer?',
 		deletePublic: 'It will leave everyone’s wall and your journal. This can’t be undone.',
 		deletePrivate: 'It will leave your journal. This can’t be undone.',
+		notErased: 'Your prayer wasn’t deleted.',
 		erased: 'Prayer deleted',
 		leftOnWall:
 			'Removed from your journal. It stays on the wall, because this phone no longer has the ID that posted it.',
@@ -96,7 +97,7 @@ export const en = {
 		worried: 'I’m worried about this person',
 		worriedTitle: 'Thank you for caring',
 		worriedDetail:
-			'No report was filed, so their prayer stays where people can pray for them. Vela can’t tell who they are, but it offers a helpline to anyone who writes of suicide or self-harm. These lines are here for you too.',
+			'No report was filed, so their prayer stays where people can pray for them. Vela can’t tell who they are, but it offers a helpline when it recognises words of suicide or self-harm. These lines are here for you too.',
 		callOrText: 'call or text',
 		fromMobiles: 'from mobiles',
 		inFrench: 'in French',
@@ -288,6 +289,8 @@ export const en = {
 	move: {
 		title: 'Move to a new phone',
 		about: 'Your journal is in no backup and on no server. One encrypted file carries it to a new phone, with your streak, your settings and the power to delete your public prayers.',
+		afterwards:
+			'Drafts stay behind. Afterwards just uninstall Vela from the old phone: Delete everything there would also take your prayers off the wall.',
 		oldPhone: 'On the old phone',
 		start: 'Make a move file',
 		code: 'Your code',
@@ -344,7 +347,7 @@ export const en = {
 		delivered: 'Your light is on their prayer',
 		queued: 'Paid. It will reach the prayer as soon as the wall can be reached.',
 		unspent:
-			'That prayer has left the wall. What you paid for is kept, so the next one costs nothing.',
+			'That prayer has left the wall. What you paid for is kept, so the next of its kind costs nothing.',
 	},
 	erase: {
 		title: 'Delete everything',
@@ -447,11 +450,11 @@ export const en = {
 			},
 			{
 				heading: 'What could still be linked',
-				body: 'So that blocking works, your public prayers share a hidden mark: someone with technical skill could tell that they have one author, but not who. The server sees your network address while you are connected and never saves it. Your app store could match a purchase or a notification token to you. And what you write may identify you.',
+				body: 'So that blocking works, your public prayers share a hidden mark: someone with technical skill could tell that they have one author, but not who. The server sees your network address while you are connected and never saves it. Your app store could match a purchase or a notification token to you. Whoever holds your unlocked phone can see which prayers on the wall are yours. And what you write may identify you.',
 			},
 			{
 				heading: 'Deleting',
-				body: 'Delete everything, in Settings, erases your data from the phone and the server. Counts on other people’s prayers, purchase numbers and the bare numbers of deleted prayers remain, with no link to you. The server’s backups hold a copy until they expire, and so may anyone who read a public prayer.',
+				body: 'Delete everything, in Settings, erases your data from the phone and the server. Counts on other people’s prayers, purchase numbers and the bare numbers of deleted prayers remain, with no link to your ID. The server’s backups hold a copy until they expire, and so may anyone who read a public prayer.',
 			},
 		],
 	},

@@ -24,9 +24,9 @@ export const es: Messages = {
 		toWall: 'Volver al muro',
 	},
 	welcome: {
-		tagline: 'Ora por otros. Deja que oren por ti.\nSin cuenta, sin nombre.',
+		tagline: 'Ora por otros.\nDeja que oren por ti.\nSin cuenta, sin nombre.',
 		deletionPending:
-			'Todo se borró de este teléfono. La eliminación terminará cuando tengas conexión.',
+			'Todo se borró de este teléfono. La eliminación terminará cuando tengas conexión. No desinstales Vela y ábrela entonces.',
 	},
 	wall: {
 		compose: 'Nueva oración',
@@ -60,6 +60,7 @@ export const es: Messages = {
 		deleteTitle: '¿Eliminar esta oración?',
 		deletePublic: 'Desaparecerá del muro de todos y de tu diario. No se puede deshacer.',
 		deletePrivate: 'Desaparecerá de tu diario. No se puede deshacer.',
+		notErased: 'Tu oración no se eliminó.',
 		erased: 'Oración eliminada',
 		leftOnWall:
 			'Se quitó de tu diario. Sigue en el muro, porque este teléfono ya no tiene el identificador que la publicó.',
@@ -86,7 +87,7 @@ export const es: Messages = {
 	},
 	care: {
 		title: 'No tienes que cargar con esto a solas',
-		detail: 'Si tú o alguien a quien quieres piensa en el suicidio o en hacerse daño, hay alguien con quien hablar.',
+		detail: 'Si piensas en el suicidio o en hacerte daño, o temes por alguien, hay con quién hablar.',
 		helplines: 'Líneas de ayuda',
 		emergency:
 			'Si una vida corre peligro ahora mismo, llama al número de emergencias de tu zona.',
@@ -98,7 +99,7 @@ export const es: Messages = {
 		worried: 'Me preocupa esta persona',
 		worriedTitle: 'Gracias por preocuparte',
 		worriedDetail:
-			'No se envió ninguna denuncia, así que su oración sigue donde otros pueden orar por ella. Vela no sabe quién es, pero ofrece una línea de ayuda a quien escribe sobre suicidio o autolesiones. Estas líneas también son para ti.',
+			'No se envió ninguna denuncia, así que su oración sigue donde otros pueden orar por ella. Vela no sabe quién es, pero ofrece una línea de ayuda cuando reconoce palabras sobre suicidio o autolesiones. Estas líneas también son para ti.',
 		callOrText: 'llamada o SMS',
 		fromMobiles: 'desde móviles',
 		inFrench: 'en francés',
@@ -246,7 +247,7 @@ export const es: Messages = {
 	quietTime: {
 		title: 'Recogimiento',
 		first: 'Tu oración será la primera',
-		progress: '{{done}} de {{total}} oraciones',
+		progress: 'Oraciones: {{done}} de {{total}}',
 		skip: 'Pasar',
 		thanks: 'Gracias',
 		goOn: 'Seguir orando',
@@ -289,6 +290,8 @@ export const es: Messages = {
 	move: {
 		title: 'Cambiar de teléfono',
 		about: 'Tu diario no está en ninguna copia de seguridad ni en ningún servidor. Un archivo cifrado lo lleva a otro teléfono, con tu racha, tus ajustes y la posibilidad de eliminar tus oraciones públicas.',
+		afterwards:
+			'Los borradores no se trasladan. Después basta con desinstalar Vela del teléfono anterior: usar allí Eliminar todo también quitaría tus oraciones del muro.',
 		oldPhone: 'En el teléfono anterior',
 		start: 'Crear archivo de traslado',
 		code: 'Tu código',
@@ -333,7 +336,7 @@ export const es: Messages = {
 	},
 	offering: {
 		title: 'Deja una luz',
-		detail: 'Se verá en esta oración, nunca con tu nombre. El dinero apoya a Vela, no a quien la escribió.',
+		detail: 'Se verá en esta oración, nunca con tu nombre. El dinero apoya a la aplicación, no a quien la escribió.',
 		candle: 'Vela',
 		candleDetail: 'Una pequeña luz',
 		gift1: 'Flor',
@@ -345,7 +348,7 @@ export const es: Messages = {
 		delivered: 'Tu luz ya está en su oración',
 		queued: 'Pagado. Llegará a la oración en cuanto haya conexión con el muro.',
 		unspent:
-			'Esa oración ya no está en el muro. Guardamos lo que pagaste, así que la próxima vez no te costará nada.',
+			'Esa oración ya no está en el muro. Guardamos lo que pagaste, así que la próxima compra igual no te costará nada.',
 	},
 	erase: {
 		title: 'Eliminar todo',
@@ -451,11 +454,11 @@ export const es: Messages = {
 			},
 			{
 				heading: 'Lo que aún podría relacionarse',
-				body: 'Para que funcione el bloqueo, tus oraciones públicas comparten una marca oculta: alguien con conocimientos técnicos podría saber que son de la misma persona, pero no de quién. El servidor ve tu dirección de red mientras te conectas y nunca la guarda. Tu tienda de aplicaciones podría relacionar contigo una compra o un código de notificaciones. Y lo que escribas puede identificarte.',
+				body: 'Para que funcione el bloqueo, tus oraciones públicas comparten una marca oculta: alguien con conocimientos técnicos podría saber que son de la misma persona, pero no de quién. El servidor ve tu dirección de red mientras te conectas y nunca la guarda. Tu tienda de aplicaciones podría relacionar contigo una compra o un código de notificaciones. Quien tenga tu teléfono desbloqueado puede ver qué oraciones del muro son tuyas. Y lo que escribas puede identificarte.',
 			},
 			{
 				heading: 'Eliminar',
-				body: 'Eliminar todo, en Ajustes, borra tus datos del teléfono y del servidor. Quedan los recuentos en las oraciones de otros, los números de compra y los números de las oraciones eliminadas, sin relación contigo. Las copias de seguridad del servidor conservan una copia hasta que caducan, y también puede tenerla quien leyó una oración pública.',
+				body: 'Eliminar todo, en Ajustes, borra tus datos del teléfono y del servidor. Quedan los recuentos en las oraciones de otros, los números de compra y los números de las oraciones eliminadas, sin relación con tu identificador. Las copias de seguridad del servidor conservan una copia hasta que caducan, y también puede tenerla quien leyó una oración pública.',
 			},
 		],
 	},

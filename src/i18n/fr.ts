@@ -24,9 +24,9 @@ export const fr: Messages = {
 		toWall: 'Revenir au mur',
 	},
 	welcome: {
-		tagline: 'Priez pour d’autres. On priera pour vous.\nSans compte, sans nom.',
+		tagline: 'Priez pour d’autres.\nOn priera pour vous.\nSans compte, sans nom.',
 		deletionPending:
-			'Tout a été effacé de ce téléphone. La suppression se terminera dès votre retour en ligne.',
+			'Tout a été effacé de ce téléphone. La suppression se terminera dès votre retour en ligne. Gardez l’application et rouvrez-la à ce moment-là.',
 	},
 	wall: {
 		compose: 'Nouvelle prière',
@@ -62,6 +62,7 @@ export const fr: Messages = {
 		deletePublic:
 			'Elle disparaîtra du mur pour tout le monde, ainsi que de votre journal. C’est définitif.',
 		deletePrivate: 'Elle disparaîtra de votre journal. C’est définitif.',
+		notErased: 'Votre prière n’a pas été supprimée.',
 		erased: 'Prière supprimée',
 		leftOnWall:
 			'Retirée de votre journal. Elle reste sur le mur, car ce téléphone n’a plus l’identifiant qui l’a publiée.',
@@ -88,7 +89,7 @@ export const fr: Messages = {
 	},
 	care: {
 		title: 'Vous n’avez pas à porter cela sans aide',
-		detail: 'Si vous ou une personne proche pensez au suicide ou à vous faire du mal, quelqu’un peut vous écouter.',
+		detail: 'Si vous pensez au suicide ou à vous faire du mal, ou craignez pour un proche, quelqu’un peut vous écouter.',
 		helplines: 'Lignes d’écoute',
 		emergency: 'Si une vie est en danger immédiat, appelez le numéro d’urgence local.',
 		call: 'Appeler le {{number}}',
@@ -97,9 +98,9 @@ export const fr: Messages = {
 		nearYou: 'Près de chez vous',
 		elsewhere: 'Autres pays',
 		worried: 'Je m’inquiète pour cette personne',
-		worriedTitle: 'Merci de votre attention',
+		worriedTitle: 'Merci de votre sollicitude',
 		worriedDetail:
-			'Aucun signalement n’a été fait : sa prière reste là où l’on peut prier pour elle. Vela ignore qui est cette personne, mais propose une ligne d’écoute à quiconque parle de suicide ou d’automutilation. Ces lignes sont aussi là pour vous.',
+			'Aucun signalement n’a été fait : sa prière reste là où l’on peut prier pour elle. Vela ignore qui est cette personne, mais propose une ligne d’écoute quand des mots évoquant le suicide ou l’automutilation sont reconnus. Ces lignes sont aussi là pour vous.',
 		callOrText: 'appel ou SMS',
 		fromMobiles: 'depuis un portable',
 		inFrench: 'en français',
@@ -292,6 +293,8 @@ export const fr: Messages = {
 	move: {
 		title: 'Changer de téléphone',
 		about: 'Votre journal n’est dans aucune sauvegarde ni sur aucun serveur. Un fichier chiffré l’emporte vers un autre téléphone, avec votre série, vos réglages et la possibilité de supprimer vos prières publiques.',
+		afterwards:
+			'Les brouillons ne suivent pas. Ensuite, désinstallez simplement Vela de l’ancien téléphone : y choisir Tout supprimer retirerait aussi vos prières du mur.',
 		oldPhone: 'Sur l’ancien téléphone',
 		start: 'Créer un fichier de transfert',
 		code: 'Votre code',
@@ -314,7 +317,7 @@ export const fr: Messages = {
 	},
 	plus: {
 		title: 'Vela Plus',
-		detail: 'Le mur est gratuit pour toujours. Plus aide à le garder allumé.',
+		detail: 'Le mur est gratuit pour toujours. Vela Plus aide à le garder allumé.',
 		backdrops: 'Quatre fonds en plus',
 		export: 'L’export de votre journal',
 		insights: 'Douze semaines de statistiques',
@@ -348,7 +351,7 @@ export const fr: Messages = {
 		delivered: 'Votre lumière est sur sa prière',
 		queued: 'C’est payé. Votre lumière arrivera dès que le mur sera joignable.',
 		unspent:
-			'Cette prière a quitté le mur. Votre achat est conservé : la prochaine fois, il ne vous coûtera rien.',
+			'Cette prière a quitté le mur. Votre achat est conservé : le prochain du même type sera gratuit.',
 	},
 	erase: {
 		title: 'Tout supprimer',
@@ -401,7 +404,7 @@ export const fr: Messages = {
 		parts: [
 			{
 				heading: 'Faites preuve de douceur',
-				body: 'On vient ici dans ses pires journées. Toutes les croyances sont bienvenues, et l’absence de croyance aussi. Pas de haine, de menaces, de harcèlement, de grossièretés ni de contenu sexuel.',
+				body: 'On vient ici dans ses pires moments. Toutes les croyances sont bienvenues, et l’absence de croyance aussi. Pas de haine, de menaces, de harcèlement, de grossièretés ni de contenu sexuel.',
 			},
 			{
 				heading: 'Préservez l’anonymat de chacun',
@@ -451,15 +454,15 @@ export const fr: Messages = {
 			},
 			{
 				heading: 'Sur le serveur',
-				body: 'Sous votre identifiant : vos prières publiques et leur langue, celles pour lesquelles vous avez prié ou que vous avez signalées, vos bougies et cadeaux, chaque fois avec l’heure, et un jeton de notification si vous les autorisez. La modération ne voit que le texte des prières et les identifiants.',
+				body: 'Sous votre identifiant : vos prières publiques et leur langue, celles pour lesquelles vous avez prié ou que vous avez signalées, vos bougies et cadeaux, chaque fois avec l’heure, et un jeton si vous autorisez les notifications. La modération ne voit que le texte des prières et les identifiants.',
 			},
 			{
 				heading: 'Ce qui pourrait encore être relié',
-				body: 'Pour que le blocage fonctionne, vos prières publiques partagent une marque cachée : une personne compétente pourrait savoir qu’elles ont le même auteur, mais pas lequel. Le serveur voit votre adresse réseau pendant la connexion et ne l’enregistre jamais. Votre boutique d’applications pourrait vous relier à un achat ou à un jeton de notification. Enfin, ce que vous écrivez peut vous identifier.',
+				body: 'Pour que le blocage fonctionne, vos prières publiques partagent une marque cachée : une personne compétente pourrait savoir qu’elles ont le même auteur, mais pas lequel. Le serveur voit votre adresse réseau pendant la connexion et ne l’enregistre jamais. Votre boutique d’applications pourrait vous relier à un achat ou à un jeton de notification. Quiconque a votre téléphone déverrouillé peut voir quelles prières du mur sont les vôtres. Enfin, ce que vous écrivez peut vous identifier.',
 			},
 			{
 				heading: 'Suppression',
-				body: 'Tout supprimer, dans les Réglages, efface vos données du téléphone et du serveur. Restent les compteurs des prières d’autrui, les numéros d’achat et les seuls numéros des prières supprimées, sans lien avec vous. Les sauvegardes du serveur en gardent une copie jusqu’à leur expiration, comme peut le faire quiconque a lu une prière publique.',
+				body: 'Tout supprimer, dans les Réglages, efface vos données du téléphone et du serveur. Restent les compteurs des prières d’autrui, les numéros d’achat et les seuls numéros des prières supprimées, sans lien avec votre identifiant. Les sauvegardes du serveur en gardent une copie jusqu’à leur expiration, comme peut le faire quiconque a lu une prière publique.',
 			},
 		],
 	},

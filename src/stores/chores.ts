@@ -84,4 +84,6 @@ export function startChores(stores: Stores, signal: AbortSignal): void {
 	keepWallLive({ ...stores, signal, onCaughtUp: handleCaughtUp });
 	handleForeground();
 	inBackground(stores.journal.entries.load(), stores.ownPrayers.load(), offerings.load());
+	// Not straight after sharing, when the receiving app may still be reading the file.
+	inBackground(ports.files.eraseCopies());
 }

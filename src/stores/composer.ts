@@ -19,8 +19,8 @@ interface ComposerState {
 }
 
 export interface ComposerStore extends Readable<ComposerState> {
-	/** Brings back the last draft, or starts one that is Public unless `isPublic` is false. */
-	open(isPublic?: boolean): void;
+	/** Brings back the last draft, or starts one, which is Public if it can be. */
+	open(canBePublic?: boolean): void;
 	close(): void;
 	change(changes: Partial<Pick<Draft, 'text' | 'isPublic'>>): void;
 	/** Swaps in the other draft, unlocking first if need be. */
@@ -45,11 +45,18 @@ export function createComposerStore(
 	const isBlank = (draft: Draft): boolean => draft.text.trim() === '';
 	const isReadable = (draft: Draft): boolean => draft.isPublic || !lock.getState().isLocked;
 
-	function others(id: string | undefined): readonly Draft[] {
+	function unfinished(): readonly Draft[] {
 		return drafts
 			.all()
-			.filter((draft) => draft.id !== id && !isBlank(draft))
+			.filter((draft) => !isBlank(draft))
 			.sort(newestFirst);
+	}
+
+	/** Ever older, and then round again, so that every draft can be reached. */
+	function following(draft: Draft | null): Draft | undefined {
+		const all = unfinished();
+		const next = all[(all.findIndex(({ id }) => id === draft?.id) + 1) % all.length];
+		return next?.id === draft?.id ? undefined : next;
 	}
 
 	function blank(isPublic: boolean): Draft {
@@ -66,7 +73,7 @@ export function createComposerStore(
 		const left = getState().draft;
 		if (left && left.id !== draft?.id && isBlank(left))
 			drafts.remove(left.id).catch(leaveForNextTime);
-		const [next] = others(draft?.id);
+		const next = following(draft);
 		setState({
 			draft,
 			error: null,
@@ -82,7 +89,10 @@ export function createComposerStore(
 
 	return {
 		...store,
-		open: (isPublic = true) => show(others(undefined).find(isReadable) ?? blank(isPublic)),
+		open(canBePublic = true) {
+			const fitting = unfinished().filter((draft) => canBePublic || !draft.isPublic);
+			show(fitting.find(isReadable) ?? blank(canBePublic));
+		},
 		close: () => show(null),
 		change(changes) {
 			const { draft, isSending } = getState();
@@ -95,7 +105,7 @@ export function createComposerStore(
 			);
 		},
 		async openOther() {
-			const [next] = others(getState().draft?.id);
+			const next = following(getState().draft);
 			if (next && !getState().isSending && (isReadable(next) || (await lock.unlock())))
 				show(next);
 		},

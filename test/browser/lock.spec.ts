@@ -91,3 +91,17 @@ test('with the passcode removed the journal opens, and the lock explains why it 
 	await expect(phone.page.getByRole('alert')).toContainText('this phone has none');
 	await expect(lock).not.toBeChecked();
 });
+
+test('only the owner can delete a locked journal', async ({ openPhone }) => {
+	const phone = await openPhone({ path: '/settings', stored: LOCKED });
+	await phone.button('Delete everything').click();
+	await phone.field().fill('DELETE');
+	await phone.button('Delete everything').click();
+	await expect(phone.button('Delete everything')).toBeEnabled();
+	expect(await phone.storage()).toMatchObject(storedEntries([entry]));
+
+	await phone.store({ 'dev.lock.answer': 'pass' });
+	await phone.button('Delete everything').click();
+
+	await expect(phone.button('Español')).toBeVisible();
+});

@@ -136,7 +136,7 @@ test('paying for a prayer that is being deleted makes the next candle free', asy
 	await stranger.call('DELETE', `/prayers/${id}`);
 
 	await phone.button('Light candle · $0.99').click();
-	await expect(phone.text('the next one costs nothing')).toBeVisible();
+	await expect(phone.text('the next of its kind costs nothing')).toBeVisible();
 
 	await phone.store({ 'dev.billing.outcome': 'failed' });
 	await phone.choose('For snow', 'Light candle', 'Light candle · Already paid');

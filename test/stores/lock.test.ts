@@ -86,3 +86,18 @@ test('damaged settings leave the journal locked', async (t) => {
 	await phone.launch();
 	assert.equal(isLocked(phone), true);
 });
+
+test('every draft that the lock put away can be reached again', async (t) => {
+	const phone = await openWithLock(t);
+	const { composer } = phone.stores;
+	for (const text of ['First', 'Second', 'Third']) {
+		await phone.type(text, false);
+		await phone.leaveAndReturn();
+	}
+	const reached = new Set();
+	for (let turn = 0; turn < 3; turn++) {
+		await composer.openOther();
+		reached.add(composer.getState().draft.text);
+	}
+	assert.deepEqual(reached, new Set(['First', 'Second', 'Third']));
+});

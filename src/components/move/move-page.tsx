@@ -11,14 +11,8 @@ import { AppText } from '@/components/ui/app-text';
 import { Note } from '@/components/ui/note';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
+import { useRestoring } from '@/hooks/use-restoring';
 import { useStores } from '@/hooks/use-stores';
-import { explainFailure } from '@/i18n/failures';
-import type { Arrival } from '@/stores/moving';
-
-interface Outcome {
-	readonly text: string;
-	readonly isError?: boolean;
-}
 
 export function MovePage(): ReactElement {
 	const { t } = useTranslation();
@@ -26,33 +20,7 @@ export function MovePage(): ReactElement {
 	const attempt = useAttempt();
 	// Held outside the lock, which closes whenever the user steps out to note the code or find the file.
 	const [madeCode, setMadeCode] = useState<string | null>(null);
-	const [file, setFile] = useState<Uint8Array | null>(null);
-	const [typedCode, setTypedCode] = useState('');
-	const [outcome, setOutcome] = useState<Outcome | null>(null);
-
-	function conclude(next: Outcome): void {
-		setFile(null);
-		setOutcome(next);
-	}
-
-	async function handlePick(): Promise<void> {
-		try {
-			const picked = await moving.pickFile();
-			if (picked) setFile(picked);
-			setOutcome(null);
-		} catch (error) {
-			conclude({ text: explainFailure(t, error), isError: true });
-		}
-	}
-
-	function handleRestored({ entryCount: count, verdict }: Arrival): void {
-		setTypedCode('');
-		conclude({
-			text:
-				t('move.restored', { count }) +
-				(verdict === 'adopted' ? '' : ` ${t(`move.${verdict}`)}`),
-		});
-	}
+	const restoring = useRestoring();
 
 	return (
 		<BehindLock>
@@ -71,24 +39,9 @@ export function MovePage(): ReactElement {
 				</RowGroup>
 				<RowGroup label={t('move.newPhone')}>
 					<Row icon="import" label={t('move.pick')} onPress={handlePick} />
-					{file && (
-						<RestorePanel
-							file={file}
-							code={typedCode}
-							onChangeCode={setTypedCode}
-							onRestored={handleRestored}
-						/>
-					)}
-					{outcome && (
-						<Note
-							icon={outcome.isError ? 'alert' : 'check'}
-							tone={outcome.isError ? 'danger' : 'default'}
-							text={outcome.text}
-							isAlert
-							className="gap-3 px-4 pb-4"
-						/>
-					)}
+					<RestorePanel restoring={restoring} />
 				</RowGroup>
+				<Note icon="info" text={t('move.afterwards')} className="pt-2" />
 			</Page>
 		</BehindLock>
 	);

@@ -1,40 +1,32 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Note } from '@/components/ui/note';
 import { PillButton } from '@/components/ui/pill-button';
 import { TextField } from '@/components/ui/text-field';
-import { useStores } from '@/hooks/use-stores';
+import type { Restoring } from '@/hooks/use-restoring';
 import { explainFailure } from '@/i18n/failures';
-import type { Arrival } from '@/stores/moving';
-
-interface RestorePanelProps {
-	readonly file: Uint8Array;
-	readonly code: string;
-	readonly onChangeCode: (code: string) => void;
-	readonly onRestored: (arrival: Arrival) => void;
-}
 
 export function RestorePanel({
-	file,
-	code,
-	onChangeCode,
-	onRestored,
-}: RestorePanelProps): ReactElement {
+	restoring,
+}: {
+	readonly restoring: Restoring;
+}): ReactElement | null {
 	const { t } = useTranslation();
-	const { moving } = useStores();
-	const [progress, setProgress] = useState<number | null>(null);
-	const [problem, setProblem] = useState('');
+	const { file, code, progress, error, arrival } = restoring;
+	const problem = error === null ? '' : explainFailure(t, error);
 
-	async function handleRestore(): Promise<void> {
-		if (progress !== null) return;
-		setProgress(0);
-		setProblem('');
-		await moving
-			.restore(file, code, setProgress)
-			.then(onRestored, (error: unknown) => setProblem(explainFailure(t, error)));
-		setProgress(null);
+	if (arrival) {
+		const caveat = arrival.verdict === 'adopted' ? '' : ` ${t(`move.${arrival.verdict}`)}`;
+		const text = t('move.restored', { count: arrival.entryCount }) + caveat;
+		return <Note icon="check" text={text} isAlert className="gap-3 px-4 pb-4" />;
+	}
+	if (!file) {
+		return problem === '' ? null : (
+			<Note icon="alert" tone="danger" text={problem} isAlert className="mx-4 mb-4" />
+		);
 	}
 
 	return (
@@ -42,13 +34,14 @@ export function RestorePanel({
 			<TextField
 				label={t('move.codeField')}
 				value={code}
-				onChangeText={onChangeCode}
+				onChangeText={restoring.setCode}
 				error={problem}
 				autoCapitalize="characters"
 				autoComplete="off"
 				autoCorrect={false}
 				autoFocus
-				onSubmitEditing={handleRestore}
+				returnKeyType="go"
+				onSubmitEditing={restoring.restore}
 			/>
 			<PillButton
 				size="large"
@@ -58,7 +51,7 @@ export function RestorePanel({
 						: t('move.restoring', { percent: Math.round(progress * 100) })
 				}
 				isPending={progress !== null}
-				onPress={handleRestore}
+				onPress={restoring.restore}
 			/>
 			<AppText variant="small" tone="muted">
 				{t('move.restoreDetail')}

@@ -13,10 +13,10 @@ function blurInSwitcher(isOn: boolean): Promise<void> {
 }
 
 /** Android blanks an app in its switcher only by forbidding screenshots too. */
-function forbidCapture(isOn: boolean): Promise<void> {
-	return isOn
-		? ScreenCapture.preventScreenCaptureAsync()
-		: ScreenCapture.allowScreenCaptureAsync();
+async function forbidCapture(isOn: boolean): Promise<void> {
+	// The library ignores a repeat, which would leave a recreated activity unprotected.
+	await ScreenCapture.allowScreenCaptureAsync();
+	if (isOn) await ScreenCapture.preventScreenCaptureAsync();
 }
 
 export const phoneLock: Lock = {

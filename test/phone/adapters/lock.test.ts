@@ -35,3 +35,10 @@ test('the switcher is fully blurred on iOS and blanked on Android, until the cov
 	await phoneLock.setSwitcherCover(false);
 	expect([system.switcherBlur, system.isCaptureForbidden]).toEqual([0, false]);
 });
+
+test('the cover returns to an activity that the system has recreated', async () => {
+	await phoneLock.setSwitcherCover(true);
+	Object.assign(system, { switcherBlur: 0, isCaptureForbidden: false });
+	await phoneLock.setSwitcherCover(true);
+	expect(system.switcherBlur === 1 || system.isCaptureForbidden).toBe(true);
+});

@@ -7,12 +7,13 @@ import { Prompt } from '@/components/ui/prompt';
 import { Row } from '@/components/ui/row';
 import { RowGroup } from '@/components/ui/row-group';
 import { TextField } from '@/components/ui/text-field';
-import { useApp } from '@/hooks/use-stores';
+import { useApp, useStores } from '@/hooks/use-stores';
 import { foldText } from '@/utils/fold-text';
 
 function ErasePrompt({ onCancel }: { readonly onCancel: () => void }): ReactElement {
 	const { t } = useTranslation();
 	const app = useApp();
+	const { lock } = useStores();
 	const { run, isPending } = useTask();
 	const [typed, setTyped] = useState('');
 
@@ -24,7 +25,7 @@ function ErasePrompt({ onCancel }: { readonly onCancel: () => void }): ReactElem
 			isDanger
 			isConfirmDisabled={foldText(typed) !== 'delete'}
 			isPending={isPending}
-			onConfirm={() => run(app.deleteEverything)}
+			onConfirm={() => run(async () => (await lock.unlock()) && app.deleteEverything())}
 			onCancel={onCancel}
 		>
 			<Note icon="info" tone="muted" text={t('erase.subscription')} />

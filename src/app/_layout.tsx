@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { AppFrame } from '@/components/frame/app-frame';
+import { WhileFocused } from '@/components/frame/while-focused';
 import { useStores } from '@/hooks/use-stores';
 
 export { CrashPage as ErrorBoundary } from '@/components/frame/crash-page';
@@ -37,8 +38,14 @@ export default function AppLayout(): ReactElement {
 	return (
 		<AppFrame>
 			<ThemeProvider value={CLEAR_THEME}>
-				{/* Clear screens would show through each other if they slid. */}
-				<Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+				<Stack
+					screenOptions={{
+						headerShown: false,
+						animation: 'fade',
+						animationDuration: 150,
+					}}
+					screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+				>
 					<Stack.Protected guard={hasChosenLanguage}>
 						{ROUTES.map((name) => (
 							<Stack.Screen key={name} name={name} />

@@ -2,6 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 
 import type { Billing, Entitlement, Product, ProductId, Transaction } from '@/ports/billing';
 import type { KeyValueStorage } from '@/ports/storage';
+import { createLine } from '@/utils/in-turn';
 
 import { issueReceipt } from './receipt';
 
@@ -29,7 +30,7 @@ export function createApprovingBilling(
 	randomUuid: () => string,
 ): Billing {
 	const listeners = new Set<(transaction: Transaction) => void>();
-	let lastCall: Promise<unknown> = Promise.resolve();
+	const inLine = createLine();
 
 	async function readOutcome(): Promise<(typeof REFUSALS)[number] | 'bought'> {
 		const stored = await storage.getItem(OUTCOME);
@@ -79,9 +80,7 @@ export function createApprovingBilling(
 
 	/** Calls run one at a time, since each reads a list and writes it back. */
 	function inTurn<T>(call: () => Promise<T>): Promise<T> {
-		const result = lastCall.then(settlePending).then(call);
-		lastCall = Promise.allSettled([result]);
-		return result;
+		return inLine(() => settlePending().then(call));
 	}
 
 	return {

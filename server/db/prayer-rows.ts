@@ -23,7 +23,7 @@ export const PRAYER_COLUMNS = {
 };
 
 // A literal rather than a parameter, so that every plan can use the partial indexes.
-export const IS_VISIBLE = sql`${prayers.status} = 'visible'`;
+const IS_VISIBLE = sql`${prayers.status} = 'visible'`;
 
 type PrayerRow = Pick<typeof prayers.$inferSelect, keyof typeof PRAYER_COLUMNS>;
 

@@ -1,7 +1,7 @@
 import { set } from 'date-fns/set';
 
 /** `time` is HH:mm. */
-export function splitTime(time: string): { readonly hours: number; readonly minutes: number } {
+function splitTime(time: string): { readonly hours: number; readonly minutes: number } {
 	return { hours: Number(time.slice(0, 2)), minutes: Number(time.slice(3)) };
 }
 

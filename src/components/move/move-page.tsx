@@ -38,7 +38,7 @@ export function MovePage(): ReactElement {
 					)}
 				</RowGroup>
 				<RowGroup label={t('move.newPhone')}>
-					<Row icon="import" label={t('move.pick')} onPress={handlePick} />
+					<Row icon="import" label={t('move.pick')} onPress={restoring.pick} />
 					<RestorePanel restoring={restoring} />
 				</RowGroup>
 				<Note icon="info" text={t('move.afterwards')} className="pt-2" />

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,6 +22,8 @@ export function PrayButton({ prayer, status, isLarge }: PrayButtonProps): ReactE
 	const { praying } = useStores();
 	const attempt = useAttempt();
 	const [taps, setTaps] = useState(0);
+	// The glow starts clear, so the answer to the tap need not wait for it.
+	const glows = useDeferredValue(taps);
 	const isSlow = useIsSlow(status === 'pending');
 	if (status === 'own') return <Tag label={t('prayer.yours')} />;
 
@@ -35,7 +37,7 @@ export function PrayButton({ prayer, status, isLarge }: PrayButtonProps): ReactE
 
 	return (
 		<View>
-			{taps > 0 && <Glow key={taps} />}
+			{glows > 0 && <Glow key={glows} />}
 			<PillButton
 				label={t(isDone ? 'prayer.prayed' : 'prayer.pray')}
 				icon={isDone ? 'check' : 'pray'}

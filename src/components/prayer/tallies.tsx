@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ interface TallyProps {
 	readonly isLit?: boolean;
 }
 
-function Tally({ icon, name, text = name, isLit }: TallyProps): ReactElement {
+const Tally = memo(function Tally({ icon, name, text = name, isLit }: TallyProps): ReactElement {
 	const tone = isLit ? 'candle' : 'muted';
 
 	return (
@@ -25,7 +25,7 @@ function Tally({ icon, name, text = name, isLit }: TallyProps): ReactElement {
 			</AppText>
 		</View>
 	);
-}
+});
 
 export function Tallies({ prayCount, candleCount, giftCount }: Omit<Counts, 'id'>): ReactElement {
 	const { t } = useTranslation();

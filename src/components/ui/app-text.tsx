@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { tv } from 'tailwind-variants';
 
 import type { Tone } from './tone';
+import { tv } from './variants';
 
 const text = tv({
 	base: 'web:wrap-anywhere',

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { Circle, Defs, RadialGradient, Stop, Svg } from 'react-native-svg';
 
 import { FALLOFF } from './falloff';
@@ -10,7 +10,7 @@ interface HaloProps {
 }
 
 /** A soft ellipse of light that fills its parent. */
-export function Halo({ color, peak }: HaloProps): ReactElement {
+export const Halo = memo(function Halo({ color, peak }: HaloProps): ReactElement {
 	const id = useId();
 
 	return (
@@ -30,4 +30,4 @@ export function Halo({ color, peak }: HaloProps): ReactElement {
 			<Circle cx={50} cy={50} r={50} fill={`url(#${id})`} />
 		</Svg>
 	);
-}
+});

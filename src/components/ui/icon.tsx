@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useColor } from '@/hooks/ui/use-color';
@@ -18,7 +18,11 @@ interface IconProps {
 	readonly tone?: Tone;
 }
 
-export function Icon({ name, size = 'row', tone = 'default' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+	name,
+	size = 'row',
+	tone = 'default',
+}: IconProps): ReactElement {
 	const Drawing = ICONS[name];
 	const color = useColor(TONE_TOKENS[tone]);
 
@@ -27,4 +31,4 @@ export function Icon({ name, size = 'row', tone = 'default' }: IconProps): React
 			<Drawing color={color} {...SIZES[size]} />
 		</View>
 	);
-}
+});

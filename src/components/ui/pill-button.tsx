@@ -1,6 +1,5 @@
 import { Button } from 'heroui-native/button';
 import type { ReactElement } from 'react';
-import { tv } from 'tailwind-variants';
 
 import { useRememberedPress } from '@/hooks/ui/use-remembered-press';
 
@@ -9,6 +8,7 @@ import { useGlassClass } from './glass';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import type { Tone } from './tone';
+import { tv } from './variants';
 import { Wheel } from './wheel';
 
 const pill = tv({

@@ -2,7 +2,6 @@ import { useBottomSheetAwareHandlers } from 'heroui-native/hooks';
 import { Input } from 'heroui-native/input';
 import { type ReactElement, useId } from 'react';
 import { Platform, type TextInputProps, View } from 'react-native';
-import { tv } from 'tailwind-variants';
 
 import { useColor } from '@/hooks/ui/use-color';
 import { useEchoedText } from '@/hooks/ui/use-echoed-text';
@@ -11,6 +10,7 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Note } from './note';
+import { tv } from './variants';
 
 // HeroUI draws a field's edge differently on each phone; this is the same hairline on both.
 const input = tv({

@@ -10,6 +10,8 @@ import {
 	TRIAL_API_URL,
 } from '../../scripts/phone-bundles';
 
+const HERMES_MAGIC = 'c61fbc03c103191f';
+
 describe('the production bundles', () => {
 	let bundles: PhoneBundles;
 

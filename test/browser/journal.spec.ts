@@ -145,3 +145,17 @@ test('one damaged entry is left as it is, and the others open', async ({ openPho
 	await expect(phone.text('One entry can’t be opened.')).toBeVisible();
 	expect(await phone.storage()).toMatchObject(damaged);
 });
+
+test('writing from the empty journal starts Private, even with a public draft waiting', async ({
+	openPhone,
+}) => {
+	const phone = await openPhone({ path: '/compose' });
+	await phone.field().fill('For everyone');
+
+	await phone.page.goto('/journal');
+	await phone.button('Write a prayer').click();
+
+	await expect(phone.radio('Private')).toBeChecked();
+	await expect(phone.field()).toHaveValue('');
+	await expect(phone.text('You have another draft.')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { makeEntry, storedEntries, storedSettings } from '../support/records';
+import { makeEntry, STORED_PLUS, storedEntries, storedSettings } from '../support/records';
 
 import { expect, test } from './support/fixtures';
 
@@ -104,4 +104,22 @@ test('only the owner can delete a locked journal', async ({ openPhone }) => {
 	await phone.button('Delete everything').click();
 
 	await expect(phone.button('Español')).toBeVisible();
+});
+
+test('an export goes ahead after the store’s sheet has locked the journal', async ({
+	openPhone,
+}) => {
+	const phone = await openPhone({
+		path: '/journal',
+		stored: { ...LOCKED, 'dev.lock.answer': 'pass' },
+	});
+	await phone.button('Export').click();
+	await expect(phone.button('Subscribe')).toBeVisible();
+
+	await phone.setInFront(false);
+	await phone.store(STORED_PLUS);
+	await phone.setInFront(true);
+	await phone.button('Unlock').click();
+
+	await expect(phone.button('Export journal')).toBeVisible();
 });

@@ -11,7 +11,6 @@ export function WorriedSheet({ onClosed }: { readonly onClosed: () => void }): R
 
 	return (
 		<Sheet
-			label={t('care.worriedTitle')}
 			title={t('care.worriedTitle')}
 			description={t('care.worriedDetail')}
 			onClosed={onClosed}

@@ -15,7 +15,7 @@ import type { ExportFormat } from '@/services/journal-export';
 
 const FORMATS: readonly ExportFormat[] = ['txt', 'csv'];
 
-function ExportForm(): ReactElement {
+function ExportForm({ onShared }: { readonly onShared: () => void }): ReactElement {
 	const { t } = useTranslation();
 	const [close, share] = [useCloseSheet(), useExport()];
 	const { run, isPending } = useTask();
@@ -40,36 +40,36 @@ function ExportForm(): ReactElement {
 				icon="export"
 				label={t('export.action')}
 				isPending={isPending}
-				onPress={() => run(() => share(format).then(() => close()))}
+				onPress={() => run(() => share(format).then(() => close(onShared)))}
 			/>
 		</>
 	);
 }
 
-export function ExportButton(): ReactElement {
+export interface ExportButtonProps {
+	readonly isExporting: boolean;
+	readonly onExportingChange: (isExporting: boolean) => void;
+}
+
+export function ExportButton({ isExporting, onExportingChange }: ExportButtonProps): ReactElement {
 	const { t } = useTranslation();
 	const hasPlus = useStore(useStores().settings, (state) => state.plusActive);
-	const [sheet, setSheet] = useState<'paywall' | 'export' | null>(null);
-	const handleClosed = (): void => setSheet(null);
+	const handleOpen = (): void => onExportingChange(true);
+	const handleClosed = (): void => onExportingChange(false);
 
 	return (
 		<>
-			<IconButton
-				icon="export"
-				label={t('export.title')}
-				onPress={() => setSheet(hasPlus ? 'export' : 'paywall')}
-			/>
-			{sheet === 'paywall' && (
-				<PaywallSheet onJoined={() => setSheet('export')} onClosed={handleClosed} />
+			<IconButton icon="export" label={t('export.title')} onPress={handleOpen} />
+			{isExporting && !hasPlus && (
+				<PaywallSheet onJoined={handleOpen} onClosed={handleClosed} />
 			)}
-			{sheet === 'export' && (
+			{isExporting && hasPlus && (
 				<Sheet
-					label={t('export.title')}
 					title={t('export.title')}
 					description={t('export.detail')}
 					onClosed={handleClosed}
 				>
-					<ExportForm />
+					<ExportForm onShared={handleClosed} />
 				</Sheet>
 			)}
 		</>

@@ -63,7 +63,7 @@ export function BareJournal({ reason }: { readonly reason: keyof typeof ICONS })
 						icon="compose"
 						size="large"
 						label={t('wall.write')}
-						onPress={() => router.navigate('/compose')}
+						onPress={() => router.navigate('/compose?to=journal')}
 					/>
 				)}
 			</Placeholder>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { goBack } from '@/components/frame/navigation';
-import { ExportButton } from '@/components/journal/export-button';
+import { ExportButton, type ExportButtonProps } from '@/components/journal/export-button';
 import { BareJournal } from '@/components/journal/journal-ends';
 import { JournalList } from '@/components/journal/journal-list';
 import { JournalMenu, type OpenJournalMenu } from '@/components/journal/journal-menu';
@@ -20,7 +20,7 @@ import { JOURNAL_FILTERS, type JournalFilter } from '@/utils/journal-view';
 
 const WHY_BARE = { all: 'empty', open: 'noneOpen', answered: 'noneAnswered' } as const;
 
-export function JournalPage(): ReactElement {
+export function JournalPage(exporting: ExportButtonProps): ReactElement {
 	const { t } = useTranslation();
 	const { isLoaded, byId } = useStore(useStores().journal.entries);
 	const [filter, setFilter] = useState<JournalFilter>('all');
@@ -40,7 +40,7 @@ export function JournalPage(): ReactElement {
 				label={t(isSearching ? 'journal.closeSearch' : 'journal.search')}
 				onPress={() => setQuery(isSearching ? null : '')}
 			/>
-			<ExportButton />
+			<ExportButton {...exporting} />
 		</>
 	);
 

@@ -50,7 +50,12 @@ export function Page({
 	}, [contentKey]);
 
 	return (
-		<KeyboardAvoidingView behavior="padding" className="flex-1">
+		// On iOS a scroll view makes its own room, and also brings the caret into sight.
+		<KeyboardAvoidingView
+			enabled={Platform.OS !== 'ios' || !isScrolling}
+			behavior="padding"
+			className="flex-1"
+		>
 			{/* The buttons come first in reading order; their blur must come after the content. */}
 			<Column
 				className="absolute z-20 flex-row items-center justify-between gap-2 py-2 pr-3 pl-2"
@@ -66,6 +71,7 @@ export function Page({
 				<ScrollView
 					// Lets a keyboard scroll a page that has no control in it.
 					tabIndex={Platform.OS === 'web' ? 0 : undefined}
+					automaticallyAdjustKeyboardInsets
 					keyboardShouldPersistTaps="handled"
 					{...watchTop((isAtTop) => setIsRaised(!isAtTop))}
 					ref={scroller}

@@ -7,7 +7,8 @@ export function watchTop(
 	listener: (isAtTop: boolean) => void,
 ): Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
 	return {
-		scrollEventThrottle: 32,
+		// Any slower, and Android may drop a fling's last event.
+		scrollEventThrottle: 16,
 		onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
 			// In a browser, a screen that another has just covered measures zero.
 			if (layoutMeasurement.height > 0) listener(contentOffset.y <= SLACK);

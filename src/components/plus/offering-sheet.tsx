@@ -77,12 +77,7 @@ export function OfferingSheet({
 	const { t } = useTranslation();
 
 	return (
-		<Sheet
-			label={t('offering.title')}
-			title={t('offering.title')}
-			description={t('offering.detail')}
-			onClosed={onClosed}
-		>
+		<Sheet title={t('offering.title')} description={t('offering.detail')} onClosed={onClosed}>
 			<OfferingForm {...form} />
 		</Sheet>
 	);

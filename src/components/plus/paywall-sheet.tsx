@@ -90,12 +90,7 @@ export function PaywallSheet({
 	const { t } = useTranslation();
 
 	return (
-		<Sheet
-			label={t('plus.title')}
-			title={t('plus.title')}
-			description={t('plus.detail')}
-			onClosed={onClosed}
-		>
+		<Sheet title={t('plus.title')} description={t('plus.detail')} onClosed={onClosed}>
 			<Offer onJoined={onJoined} />
 		</Sheet>
 	);

@@ -22,7 +22,10 @@ export function DeletePrayerPrompt({
 	const { run, isPending } = useTask();
 
 	async function handleConfirm(): Promise<void> {
-		await run(async () => toast({ message: t(`prayer.${await onDelete()}`) }));
+		await run(
+			async () => toast({ message: t(`prayer.${await onDelete()}`) }),
+			t('prayer.notErased'),
+		);
 		onClosed();
 	}
 

@@ -17,7 +17,7 @@ export function PrayerSheet({ text, onClosed, children }: PrayerSheetProps): Rea
 	const { t } = useTranslation();
 
 	return (
-		<Sheet label={t('prayer.options')} onClosed={onClosed}>
+		<Sheet title={t('prayer.options')} isTitleHidden onClosed={onClosed}>
 			<AppText
 				variant="prayer"
 				tone="muted"

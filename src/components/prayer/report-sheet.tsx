@@ -26,12 +26,7 @@ export function ReportSheet({ onReport, onWorried, onClosed }: ReportSheetProps)
 	const { t } = useTranslation();
 
 	return (
-		<Sheet
-			label={t('report.title')}
-			title={t('report.title')}
-			description={t('report.detail')}
-			onClosed={onClosed}
-		>
+		<Sheet title={t('report.title')} description={t('report.detail')} onClosed={onClosed}>
 			<View>
 				<SheetAction icon="worried" label={t('care.worried')} onPress={onWorried} />
 				<Divider />

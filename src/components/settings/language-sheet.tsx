@@ -34,7 +34,7 @@ export function LanguageSheet({ onClosed }: { readonly onClosed: () => void }): 
 	const { t } = useTranslation();
 
 	return (
-		<Sheet label={t('settings.language')} title={t('settings.language')} onClosed={onClosed}>
+		<Sheet title={t('settings.language')} onClosed={onClosed}>
 			<LanguageOptions />
 		</Sheet>
 	);

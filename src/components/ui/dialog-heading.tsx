@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from './app-text';
 
 interface DialogHeadingProps {
-	readonly title?: string;
+	readonly title: string;
 	readonly description?: string;
 	readonly descriptionId?: string;
 }
@@ -13,12 +13,10 @@ export function DialogHeading({
 	title,
 	description,
 	descriptionId,
-}: DialogHeadingProps): ReactElement | null {
-	if (title === undefined && description === undefined) return null;
-
+}: DialogHeadingProps): ReactElement {
 	return (
 		<View className="gap-2 px-2 pb-1">
-			{title !== undefined && <AppText variant="sheet">{title}</AppText>}
+			<AppText variant="sheet">{title}</AppText>
 			{description !== undefined && (
 				<AppText id={descriptionId} variant="small" tone="muted">
 					{description}

@@ -20,8 +20,9 @@ const JUMP = { duration: 1 };
 const TOP_GAP = 24;
 
 interface SheetProps {
-	readonly label: string;
-	readonly title?: string;
+	readonly title: string;
+	/** The title then only names the sheet to a screen reader. */
+	readonly isTitleHidden?: boolean;
 	readonly description?: string;
 	readonly onClosed: () => void;
 	readonly children: ReactNode;
@@ -31,7 +32,13 @@ function SheetSurface(): ReactElement {
 	return <Frost className="rounded-t-4xl border border-b-0" />;
 }
 
-function OpenSheet({ label, onClosed, children, ...heading }: SheetProps): ReactElement {
+function OpenSheet({
+	title,
+	isTitleHidden,
+	description,
+	onClosed,
+	children,
+}: SheetProps): ReactElement {
 	const insets = useSafeAreaInsets();
 	const motion = useReducedMotion() ? JUMP : SLIDE;
 	const position = useSharedValue(-1);
@@ -44,7 +51,7 @@ function OpenSheet({ label, onClosed, children, ...heading }: SheetProps): React
 			<CloseSheetContext value={close}>
 				<DialogFrame
 					role="dialog"
-					label={label}
+					label={title}
 					onAccessibilityEscape={handleDismiss}
 					className="sheet-frame pointer-events-box-none w-full max-w-140 flex-1 self-center"
 				>
@@ -72,7 +79,9 @@ function OpenSheet({ label, onClosed, children, ...heading }: SheetProps): React
 								className="gap-2 px-4"
 								style={{ paddingBottom: insets.bottom + 20 }}
 							>
-								<DialogHeading {...heading} />
+								{!isTitleHidden && (
+									<DialogHeading title={title} description={description} />
+								)}
 								{children}
 							</View>
 						</BottomSheetScrollView>

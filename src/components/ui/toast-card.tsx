@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
@@ -32,8 +32,8 @@ export function ToastCard({
 	onHide,
 }: ToastCardProps): ReactElement {
 	useAnnouncement(message);
-	// A sheet keeps its main button at the bottom, and has put the header out of use.
-	const edge = useHasLayers() ? 'top-0' : 'bottom-0';
+	// The bottom belongs to a sheet's main button, or to the keyboard.
+	const edge = useHasLayers() || Keyboard.isVisible() ? 'top-16' : 'bottom-0';
 
 	function handleAction(): void {
 		onHide();

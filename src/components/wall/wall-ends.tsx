@@ -19,7 +19,7 @@ export function BareWall(): ReactElement | null {
 			icon="compose"
 			size="large"
 			label={t('wall.write')}
-			onPress={() => router.navigate('/compose')}
+			onPress={() => router.navigate(isOffline ? '/compose?to=journal' : '/compose')}
 		/>
 	);
 

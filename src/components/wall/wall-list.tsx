@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { FlatList, type ListRenderItem, RefreshControl } from 'react-native';
+import { FlatList, type ListRenderItem, Platform, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -10,7 +10,8 @@ import { BareWall, WallFoot } from '@/components/wall/wall-ends';
 import { useColor } from '@/hooks/ui/use-color';
 import { useStores } from '@/hooks/use-stores';
 
-const KEEP_PLACE = { minIndexForVisible: 0 };
+// On iOS, switching this back on reuses a stale anchor and makes the list jump.
+const KEEP_PLACE = Platform.OS === 'ios' ? undefined : { minIndexForVisible: 0 };
 
 interface WallListProps {
 	readonly ids: readonly string[];

@@ -25,10 +25,17 @@ export function useSheetExit(onClosed: () => void, duration: number): SheetExit 
 	});
 
 	const close = useCallback<CloseSheet>((after) => {
-		// Work begun in the sheet can end after the reader has dragged it away.
+		// Work begun in the sheet can end after the reader has dragged it away, or the lock has.
 		if (isGone.current) return after?.();
 		next.current ??= after;
 		setIsClosing(true);
+	}, []);
+
+	useEffect(() => {
+		isGone.current = false;
+		return () => {
+			isGone.current = true;
+		};
 	}, []);
 
 	useEffect(() => {

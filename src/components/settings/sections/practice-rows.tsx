@@ -86,7 +86,6 @@ export function PracticeRows(): ReactElement {
 			{sheet === 'language' && <LanguageSheet onClosed={handleClosed} />}
 			{sheet === 'reminder' && (
 				<Sheet
-					label={t('reminder.title')}
 					title={t('reminder.title')}
 					description={t('reminder.detail')}
 					onClosed={handleClosed}

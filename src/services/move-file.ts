@@ -60,7 +60,10 @@ export async function packMoveFile(
 	code: string,
 ): Promise<Uint8Array> {
 	const { key, check } = deriveKeys(code);
-	const sealed = await cryptography.seal(utf8ToBytes(JSON.stringify(belongings)), key);
+	const sealed = await cryptography.seal(
+		new TextEncoder().encode(JSON.stringify(belongings)),
+		key,
+	);
 	const file = concatBytes(MAGIC, Uint8Array.of(VERSION, 0, 0, 0, 0), check, sealed);
 	if (file.length > MAX_MOVE_FILE_BYTES) throw new Failure('file_too_large');
 	createView(file).setUint32(LENGTH_AT, sealed.length);

@@ -84,7 +84,8 @@ export function PillButton({
 	return (
 		<Button
 			{...press}
-			feedbackVariant="scale"
+			// Its opacity shows the press. A scale animation would hold up the answer to the tap.
+			feedbackVariant="none"
 			isDisabled={isDisabled || isPending}
 			aria-label={accessibleName}
 			aria-busy={isPending}

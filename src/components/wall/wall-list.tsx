@@ -50,7 +50,7 @@ export function WallList({ ids, headerHeight, onMore }: WallListProps): ReactEle
 			keyExtractor={(id) => id}
 			renderItem={renderCard}
 			initialNumToRender={5}
-			windowSize={7}
+			windowSize={5}
 			maintainVisibleContentPosition={isAtTop ? undefined : KEEP_PLACE}
 			{...watchTop(wall.setAtTop)}
 			onEndReached={wall.loadMore}
